@@ -1,0 +1,17 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+const fromRoot = (folder) => path.resolve(__dirname, '..', folder);
+
+config.watchFolders = [__dirname, fromRoot('core'), fromRoot('node_modules')];
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
+  input: path.join(__dirname, 'global.css'),
+  configPath: path.join(__dirname, 'tailwind.config.cjs'),
+  // The default of 14 would make everything smaller on a phone than in a browser.
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,29 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { glob } from 'tinyglobby';
+import { expoCommand } from './expo.js';
+import { ROOT, WEB_BUILD } from './paths.js';
+import { run } from './run.js';
+
+const STAMP = path.join(WEB_BUILD, '.sources');
+const SOURCES = ['app/**', 'core/**', 'package-lock.json', 'scripts/lib/webBuild.js'];
+const NOT_BUNDLED = ['app/{dist,ios,android,node_modules}/**', '**/testing/**', '**/*.test.js'];
+
+async function hashSources() {
+  const files = await glob(SOURCES, { cwd: ROOT, ignore: NOT_BUNDLED });
+  const hash = createHash('sha256');
+  for (const file of files.sort()) hash.update(file).update(await readFile(path.join(ROOT, file)));
+  return hash.digest('hex');
+}
+
+/** Exports the browser build, unless the one on disk was made from the same sources. */
+export async function ensureWebBuild() {
+  const sources = await hashSources();
+  if (existsSync(STAMP) && (await readFile(STAMP, 'utf8')) === sources) return;
+
+  console.error('Building the app for the browser…');
+  await run(expoCommand(['export', '--platform', 'web', '--output-dir', WEB_BUILD]));
+  await writeFile(STAMP, sources);
+}
