@@ -1,10 +1,12 @@
-const COLOUR = '/^#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|\\[#[0-9a-f]{3,8}\\]|(rgb|hsl)a?\\(\\d/i';
+const COLOUR =
+  '/^#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|\\[#[0-9a-f]{3,8}\\]|(rgb|hsl)a?\\(\\d/i';
 const SPOKEN_PROPS = '/^(aria-label|accessibility(Label|Hint)|label|title|placeholder|message)$/';
 const TRANSLATE = 'Put text in a locale file and show it with t().';
 
-export const colourSyntax = [`Literal[value=${COLOUR}]`, `TemplateElement[value.raw=${COLOUR}]`].map(
-  (selector) => ({ selector, message: 'Colours live in app/theme.' })
-);
+export const colourSyntax = [
+  `Literal[value=${COLOUR}]`,
+  `TemplateElement[value.raw=${COLOUR}]`,
+].map((selector) => ({ selector, message: 'Colours live in app/theme.' }));
 
 export const untranslatedSyntax = [
   'JSXText[value=/[A-Za-z]{2}/]',
