@@ -1,0 +1,41 @@
+import Feather from '@expo/vector-icons/Feather';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { usePictureUri } from '../../hooks/usePictureUri';
+import { t } from '../../utils/i18n';
+
+/** A picture by its key. Without a `label` it is decoration, and screen readers skip it. */
+export function StoredImage({ imageKey, thumb = false, label, fit = 'cover', style }) {
+  const wanted = usePictureUri(imageKey, { thumb });
+  // A thumbnail that was seen before stands in while the full picture loads, or cannot.
+  const standIn = usePictureUri(imageKey, { thumb: true, enabled: !wanted.uri });
+  const uri = wanted.uri ?? standIn.uri;
+  const missing = !uri && wanted.missing;
+  const access = label
+    ? {
+        accessible: true,
+        role: 'img',
+        'aria-label': missing ? t('pictures.missing', { label }) : label,
+      }
+    : { 'aria-hidden': true };
+
+  return (
+    <View {...access} style={[styles.frame, style]}>
+      {uri && (
+        <Image
+          source={{ uri }}
+          recyclingKey={imageKey}
+          contentFit={fit}
+          cachePolicy="memory"
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {missing && <Feather name="cloud-off" size={20} color="gray" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});
