@@ -1,0 +1,42 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import { Kysely, PostgresAdapter, PostgresDialect, SqliteDialect } from 'kysely';
+
+export const SQLITE_FILE = 'planner.sqlite';
+
+export const usesPostgres = ({ databaseUrl }) => Boolean(databaseUrl) && databaseUrl !== ':memory:';
+
+/** Whether a database, or a transaction on it, is PostgreSQL. */
+export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
+
+export const postgresOptions = ({ databaseUrl }) => ({
+  connectionString: databaseUrl,
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+});
+
+async function sqliteDialect({ databaseUrl, dataDir }) {
+  const { default: SQLite } = await import('better-sqlite3');
+  if (!databaseUrl) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const database = new SQLite(databaseUrl ?? path.join(dataDir, SQLITE_FILE));
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  return new SqliteDialect({ database });
+}
+
+async function postgresDialect(config) {
+  const { default: pg } = await import('pg');
+  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+  pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({ ...postgresOptions(config), query_timeout: 20_000 });
+  // Unheard, a dropped connection would end the process. The query that meets it reports it.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return new PostgresDialect({ pool });
+}
+
+export async function openDatabase(config) {
+  const openDialect = usesPostgres(config) ? postgresDialect : sqliteDialect;
+  return new Kysely({ dialect: await openDialect(config) });
+}

@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+export const readSettings = (env) => ({
+  root: path.resolve(env.WEB_DIR || path.join(import.meta.dirname, '../../app/dist')),
+});
