@@ -30,6 +30,8 @@ export const projectSchema = z.object({
   coverKey: optional(imageKey),
   archived: z.boolean().default(false),
   collaboratorIds: z.array(id).default([]),
+  // Its place in the order that the server received its owner's projects.
+  arrival: optional(z.int()),
   ...stamps,
 });
 

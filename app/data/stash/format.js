@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { KINDS, RECORD_SCHEMAS } from '../../../core/records/kinds.js';
+
+// What a shelf holds under each key. docs/storage.md describes it.
+const FORMAT_VERSION = 1;
+
+export const STATE_KEY = 'state';
+export const NOTE = 'note';
+export const keyOf = (kind, id) => `${kind}/${id}`;
+export const kindOfKey = (key) => key.split('/', 1)[0];
+
+function entrySchema(kind) {
+  const version = { record: RECORD_SCHEMAS[kind], deleted: z.boolean() };
+  const unsent = z.object({
+    baseUpdatedAt: z.string().nullable(),
+    baseCursor: z.string().optional(),
+    onServer: z.object(version).nullable(),
+  });
+  return z.object({ kind: z.literal(kind), ...version, unsent: unsent.optional() });
+}
+
+const noteFields = { id: z.string(), at: z.string(), message: z.string().optional() };
+const noteSchema = z.union([
+  z.object({ ...noteFields, reason: z.literal('damaged'), text: z.string() }),
+  z.object({ ...noteFields, reason: z.literal('image'), imageKey: z.string(), status: z.int() }),
+  ...KINDS.map((kind) =>
+    z.object({
+      ...noteFields,
+      reason: z.enum(['replaced', 'refused', 'archived']),
+      status: z.int().optional(),
+      kind: z.literal(kind),
+      record: RECORD_SCHEMAS[kind],
+      deleted: z.boolean(),
+    })
+  ),
+]);
+
+const stateSchema = z.object({
+  deviceId: z.string().optional(),
+  cursor: z.string().optional(),
+  clockOffset: z.number().optional(),
+});
+
+const SCHEMAS = new Map([
+  ...KINDS.map((kind) => [kind, entrySchema(kind)]),
+  [NOTE, noteSchema],
+  [STATE_KEY, stateSchema],
+  ['image', z.object({ key: z.string(), uploaded: z.boolean() })],
+]);
+
+export const encode = (value) => JSON.stringify({ v: FORMAT_VERSION, ...value });
+
+/** The value stored under `key`, or undefined when its text cannot be read. */
+export function decode(key, text) {
+  try {
+    const stored = JSON.parse(text);
+    return stored.v === FORMAT_VERSION ? SCHEMAS.get(kindOfKey(key)).parse(stored) : undefined;
+  } catch {
+    return undefined;
+  }
+}

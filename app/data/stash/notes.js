@@ -1,0 +1,13 @@
+import { keyOf, NOTE } from './format.js';
+
+/** Lists something under "Not saved". A note with the same id is the same note. */
+export function addNote(shelf, note) {
+  shelf.set(keyOf(NOTE, note.id), { ...note, at: shelf.now().toISOString() });
+}
+
+export const removeNote = (shelf, id) => shelf.set(keyOf(NOTE, id), undefined);
+
+/** Keeps a version that is not the stored one, so that its author can have it back. */
+export function setAside(shelf, { kind, record, deleted }, why) {
+  addNote(shelf, { id: `${kind}/${record.id}/${record.updatedAt}`, kind, record, deleted, ...why });
+}

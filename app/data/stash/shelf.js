@@ -1,0 +1,153 @@
+import { beats, sameVersion } from '../../../core/sync/versions.js';
+import { decode, encode, STATE_KEY } from './format.js';
+import { addNote, setAside } from './notes.js';
+import { createViews } from './views.js';
+
+const RETRY_MS = 5000;
+
+/**
+ * One owner's values, held in memory and written behind, one storage key for each.
+ * `set` changes memory; `commit` tells the listeners and starts the write.
+ */
+export function createShelf({ storage, name, now, onChange }) {
+  const values = new Map();
+  const storedTexts = new Map();
+  const unwritten = new Set();
+  const views = createViews(values);
+  let loaded = false;
+  let closed = false;
+  let writing = Promise.resolve(true);
+  let retryTimer;
+
+  function hold(key, value) {
+    const before = values.get(key);
+    if (value) values.set(key, value);
+    else values.delete(key);
+    views.update(key, before, value);
+  }
+
+  function set(key, value) {
+    hold(key, value);
+    unwritten.add(key);
+  }
+
+  function setAsideDamaged(key, text) {
+    addNote(shelf, { id: `damaged/${key}/${now().getTime()}`, reason: 'damaged', text });
+    unwritten.add(key);
+    shelf.foundDamage = true;
+  }
+
+  // Two tabs wrote one record, neither having seen the other's version.
+  function settleClash(mine, theirs) {
+    if (!mine?.record || !theirs?.record) return theirs?.unsent ? theirs : mine;
+    if (sameVersion(mine, theirs)) return mine;
+    if (!mine.unsent !== !theirs.unsent) return mine.unsent ? mine : theirs;
+    const [winner, loser] = beats(mine, theirs) ? [mine, theirs] : [theirs, mine];
+    if (loser.unsent) setAside(shelf, loser, { reason: 'replaced' });
+    return winner;
+  }
+
+  function adopt(rows) {
+    for (const [key, text] of rows) {
+      if (text === storedTexts.get(key)) continue;
+      storedTexts.set(key, text);
+      const stored = text === undefined ? undefined : decode(key, text);
+      if (text !== undefined && !stored) setAsideDamaged(key, text);
+      else hold(key, unwritten.has(key) ? settleClash(values.get(key), stored) : stored);
+    }
+  }
+
+  function toChange(key) {
+    const value = values.get(key);
+    return { key, text: value && encode(value), was: storedTexts.get(key) };
+  }
+
+  async function store(changes) {
+    const clashes = changes.length > 0 ? await storage.write(name, changes) : [];
+    if (clashes.length > 0) {
+      changes.forEach(({ key }) => unwritten.add(key));
+      adopt(clashes);
+      onChange();
+      return false;
+    }
+    for (const { key, text } of changes) storedTexts.set(key, text);
+    return true;
+  }
+
+  async function writeBatch() {
+    const changes = [...unwritten].map(toChange);
+    unwritten.clear();
+    try {
+      // The cursor goes last, so that it is never ahead of the records after a crash.
+      const state = changes.filter(({ key }) => key === STATE_KEY);
+      if (await store(changes.filter(({ key }) => key !== STATE_KEY))) await store(state);
+      else state.forEach(({ key }) => unwritten.add(key));
+    } catch (error) {
+      changes.forEach(({ key }) => unwritten.add(key));
+      throw error;
+    }
+  }
+
+  function report(failure) {
+    if (failure === shelf.failure) return;
+    shelf.failure = failure;
+    onChange();
+  }
+
+  async function catchUp() {
+    clearTimeout(retryTimer);
+    try {
+      if (!loaded) {
+        adopt(await storage.read(name));
+        loaded = true;
+        onChange();
+      }
+      while (unwritten.size > 0) await writeBatch();
+      report(null);
+    } catch {
+      report(loaded ? 'write' : 'read');
+      if (!closed) retryTimer = setTimeout(flush, RETRY_MS);
+    }
+    return !shelf.failure;
+  }
+
+  /** Resolves to whether everything in memory is now in storage. It never rejects. */
+  const flush = () => (writing = writing.then(catchUp));
+
+  const stopWatching = storage.watch(name, (keys) => {
+    writing = writing.then(async () => {
+      try {
+        adopt(await storage.read(name, keys));
+        onChange();
+      } catch {
+        loaded = false;
+      }
+      return catchUp();
+    });
+  });
+
+  const shelf = {
+    /** 'read' or 'write' while storage is failing. */
+    failure: null,
+    foundDamage: false,
+    views,
+    get: (key) => values.get(key),
+    keys: () => [...values.keys()],
+    set,
+    flush,
+    commit() {
+      onChange();
+      return flush();
+    },
+    state: () => values.get(STATE_KEY) ?? {},
+    setState: (changes) => set(STATE_KEY, { ...shelf.state(), ...changes }),
+    /** The device's time, corrected by the server's clock. */
+    now: () => new Date(now().getTime() + (shelf.state().clockOffset ?? 0)),
+    close() {
+      closed = true;
+      stopWatching();
+      return flush();
+    },
+  };
+  return shelf;
+}

@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const prefixOf = (shelf) => `stash/${shelf}/`;
+
+/** Texts by shelf and key. Only this process writes them, so a write never clashes. */
+export const storage = {
+  async read(shelf) {
+    const prefix = prefixOf(shelf);
+    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+    const rows = await AsyncStorage.multiGet(keys);
+    return rows.map(([key, text]) => [key.slice(prefix.length), text ?? '']);
+  },
+
+  async write(shelf, changes) {
+    const rows = changes.map(({ key, text }) => [prefixOf(shelf) + key, text]);
+    const kept = rows.filter(([, text]) => text !== undefined);
+    const removed = rows.filter(([, text]) => text === undefined).map(([key]) => key);
+    // Removals go last: what is removed may have been copied to another key in this write.
+    if (kept.length > 0) await AsyncStorage.multiSet(kept);
+    if (removed.length > 0) await AsyncStorage.multiRemove(removed);
+    return [];
+  },
+
+  watch: () => () => {},
+};
+
+export const keyValue = {
+  getItem: (key) => AsyncStorage.getItem(key),
+  setItem: (key, text) => AsyncStorage.setItem(key, text),
+  removeItem: (key) => AsyncStorage.removeItem(key),
+};
