@@ -47,9 +47,9 @@ export function requireWhenPublic(config, name, value, purpose) {
 
 /**
  * Reads every setting. What `readSettings(env, config)` returns in a subject's settings.js becomes
- * `config.<subject>`. `development` is true only under `npm start` and `npm run phone`.
+ * `config.<subject>`.
  */
-export async function loadConfig(env, { development = false } = {}) {
+export async function loadConfig(env) {
   const settings = parseSettings(SETTINGS, env);
   const publicHost = settings.PUBLIC_URL ? new URL(settings.PUBLIC_URL).hostname : settings.HOST;
   const config = {
@@ -62,7 +62,6 @@ export async function loadConfig(env, { development = false } = {}) {
     trustProxy: settings.TRUST_PROXY ?? false,
     logLevel: settings.LOG_LEVEL,
     isPrivate: isPrivateAddress(settings.HOST) && isPrivateAddress(publicHost),
-    development,
   };
   requireWhenPublic(config, 'PUBLIC_URL', config.publicUrl, 'profile links and passkeys use it');
   for (const [subject, { readSettings }] of await importFromSubjects('settings.js')) {

@@ -5,10 +5,10 @@ import { serve } from './serve.js';
 const COMMANDS = { serve };
 
 /** Runs one operator command, `serve` unless another is named. */
-export async function run([name = 'serve', ...args], options) {
+export async function run([name = 'serve', ...args]) {
   try {
     if (!Object.hasOwn(COMMANDS, name)) throw new OperatorError(`Unknown command "${name}".`);
-    await COMMANDS[name](await loadConfig(process.env, options), ...args);
+    await COMMANDS[name](await loadConfig(process.env), ...args);
   } catch (error) {
     console.error(error instanceof OperatorError ? error.message : error);
     process.exit(1);

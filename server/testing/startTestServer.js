@@ -18,9 +18,9 @@ function movableClock() {
  * The real server on a free loopback port, with empty storage. `env` adds settings, `lines` holds
  * what it printed, and the calls are httpClient's. Pass another server's `env` to share its storage.
  */
-export async function startTestServer({ env: overrides, development = true, onRoute } = {}) {
+export async function startTestServer({ env: overrides, onRoute } = {}) {
   const storage = await freshStorage();
-  const env = { PORT: '0', ...storage.env, ...overrides };
+  const env = { PORT: '0', TEST_BILLING: '1', ...storage.env, ...overrides };
   const clock = movableClock();
   const lines = [];
   const print = (line) => void lines.push(line);
@@ -32,7 +32,7 @@ export async function startTestServer({ env: overrides, development = true, onRo
   }
 
   try {
-    const config = await loadConfig(env, { development });
+    const config = await loadConfig(env);
     app = await buildServer(config, { now: clock.now, print, onRoute });
     const url = await listen(app);
     return { app, db: app.db, url, env, clock, lines, close, ...httpClient(url) };
