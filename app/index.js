@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
+import { enableOfflineStart } from './device/offlineStart';
 
 registerRootComponent(App);
+enableOfflineStart();

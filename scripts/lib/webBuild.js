@@ -8,7 +8,12 @@ import { ROOT, WEB_BUILD } from './paths.js';
 import { run } from './run.js';
 
 const STAMP = path.join(WEB_BUILD, '.sources');
-const SOURCES = ['app/**', 'core/**', 'package-lock.json', 'scripts/lib/webBuild.js'];
+const SOURCES = [
+  'app/**',
+  'core/**',
+  'package-lock.json',
+  'scripts/lib/{webBuild,serviceWorker}.js',
+];
 const NOT_BUNDLED = ['app/{dist,ios,android,node_modules}/**', '**/testing/**', '**/*.test.js'];
 
 async function hashSources() {
@@ -25,5 +30,8 @@ export async function ensureWebBuild() {
 
   console.error('Building the app for the browser…');
   await run(expoCommand(['export', '--platform', 'web', '--output-dir', WEB_BUILD]));
+  // Workbox takes a second to load, which an up-to-date build should not pay.
+  const { writeServiceWorker } = await import('./serviceWorker.js');
+  await writeServiceWorker(WEB_BUILD);
   await writeFile(STAMP, sources);
 }
