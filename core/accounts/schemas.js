@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { defineMessages } from '../messages.js';
+import { id, instant } from '../records/fields.js';
+
+export const CODE_LENGTH = 6;
+export const CODE_MINUTES = 10;
+const MAX_EMAIL_LENGTH = 254;
+
+const say = defineMessages('accounts', {
+  email: 'Type a whole email address, such as name@example.com.',
+  code: 'The code is the {{length}} digits in the email.',
+});
+const codeProblem = say('code', { length: CODE_LENGTH });
+
+/** Keeps the digits of a typed or pasted code, so "123 456" and full-width digits work. */
+export const digitsIn = (text) => text.normalize('NFKC').replace(/\D/g, '');
+
+const email = z
+  .string(say('email'))
+  .normalize('NFKC')
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH, { error: say('email'), abort: true })
+  .regex(z.regexes.html5Email, { error: say('email'), abort: true })
+  .regex(/@.+\./, say('email'));
+const code = z.string(codeProblem).overwrite(digitsIn).length(CODE_LENGTH, codeProblem);
+
+export const emailSchema = z.object({ email });
+export const emailAndCodeSchema = z.object({ email, code });
+
+export const userSchema = z.object({
+  id,
+  username: z.string(),
+  displayName: z.string(),
+  avatarKey: z.string().nullable(),
+  bio: z.string(),
+  socials: z.array(z.looseObject({})),
+  showcaseProjectIds: z.array(id),
+  shareSlug: z.string().nullable(),
+  email: z.string().nullable(),
+  plan: z.enum(['free', 'trial', 'pro']),
+  planExpiresAt: instant.nullable(),
+  trialUsed: z.boolean(),
+  storageUsedBytes: z.int(),
+  createdAt: instant,
+});
+
+export const signedInSchema = z.object({ token: z.string(), user: userSchema });
+
+export const passkeyListSchema = z.object({
+  passkeys: z.array(
+    z.object({ id: z.string(), createdAt: instant, lastUsedAt: instant.nullable() })
+  ),
+});
