@@ -3,7 +3,7 @@ import { defineMessages } from '../../core/messages.js';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 
-const say = defineMessages('http', {
+const say = defineMessages('connection', {
   offline: 'The server can’t be reached. Check your connection and try again.',
   timeout: 'The server took too long to answer. Try again.',
   cancelled: 'The request was cancelled.',
@@ -60,8 +60,8 @@ export function createHttp({ baseUrl, token = null, ...axiosDefaults }) {
   }
 
   return {
-    get: (path, options) => send('get', path, undefined, options),
-    delete: (path, options) => send('delete', path, undefined, options),
+    get: (path, body, options) => send('get', path, body, options),
+    delete: (path, body, options) => send('delete', path, body, options),
     post: (path, body, options) => send('post', path, body, options),
     put: (path, body, options) => send('put', path, body, options),
     patch: (path, body, options) => send('patch', path, body, options),

@@ -1,6 +1,6 @@
 import { createHttp } from '../data/http.js';
+import { serverUrl } from '../device/serverUrl';
 
-// A phone build is given its server's address. The browser build is served by its server.
-export const serverUrl = process.env.EXPO_PUBLIC_API_URL || globalThis.location?.origin;
+export { serverUrl };
 
 export const api = createHttp({ baseUrl: serverUrl });

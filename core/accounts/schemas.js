@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineMessages } from '../messages.js';
+import { socialSchema } from '../profiles/schemas.js';
 import { id, instant } from '../records/fields.js';
 
 export const CODE_LENGTH = 6;
@@ -34,9 +35,10 @@ export const userSchema = z.object({
   displayName: z.string(),
   avatarKey: z.string().nullable(),
   bio: z.string(),
-  socials: z.array(z.looseObject({})),
+  socials: z.array(socialSchema),
   showcaseProjectIds: z.array(id),
   shareSlug: z.string().nullable(),
+  shareUrl: z.string().nullable(),
   email: z.string().nullable(),
   plan: z.enum(['free', 'trial', 'pro']),
   planExpiresAt: instant.nullable(),

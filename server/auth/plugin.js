@@ -1,20 +1,16 @@
-import fastifyPlugin from 'fastify-plugin';
 import { createMailer } from './mailer.js';
 import { refusal } from './messages.js';
 import { bearerOf, userOfSession } from './sessions.js';
 
 /** Every route needs a bearer token unless it says `config: { public: true }`. */
-export default fastifyPlugin(
-  async (app) => {
-    app.decorate('mailer', createMailer(app));
-    app.decorateRequest('user', null);
+export default async function authPlugin(app) {
+  app.decorate('mailer', createMailer(app));
+  app.decorateRequest('user', null);
 
-    app.addHook('onRequest', async (request) => {
-      if (request.is404) return;
-      const token = bearerOf(request);
-      if (token) request.user = await userOfSession(app.db, token, app.now());
-      if (!request.user && !request.routeOptions.config.public) throw refusal(401, 'signed_out');
-    });
-  },
-  { name: 'auth' }
-);
+  app.addHook('onRequest', async (request) => {
+    if (request.is404) return;
+    const token = bearerOf(request);
+    if (token) request.user = await userOfSession(app.db, token, app.now());
+    if (!request.user && !request.routeOptions.config.public) throw refusal(401, 'signed_out');
+  });
+}

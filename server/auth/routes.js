@@ -9,7 +9,7 @@ const config = { public: true };
 export default async function authRoutes(app) {
   const signIn = async (user) => ({
     token: await startSession(app.db, user.id, app.now()),
-    user: presentUser(user, app.now()),
+    user: presentUser(app, user),
   });
 
   app.post(

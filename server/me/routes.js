@@ -5,7 +5,7 @@ const response = { 200: userSchema };
 
 export default async function meRoutes(app) {
   app.get('/me', { schema: { summary: 'The signed-in user', response } }, async (request) =>
-    presentUser(request.user, app.now())
+    presentUser(app, request.user)
   );
 
   app.delete(
@@ -17,7 +17,7 @@ export default async function meRoutes(app) {
         await app.lifecycle.emitSerial('accountDeleting', { trx, userId });
         await trx.deleteFrom('user').where('id', '=', userId).execute();
       });
-      return presentUser(request.user, app.now());
+      return presentUser(app, request.user);
     }
   );
 }

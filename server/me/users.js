@@ -1,16 +1,12 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { currentPlan } from '../../core/plans.js';
+import { profileLink } from '../../core/profiles/links.js';
+import { newShareSlug } from '../profiles/slugs.js';
 
-// No 0, 1, i, l or o: people retype these from printed cards.
-const SLUG_ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789';
-const SLUG_LENGTH = 10;
 const FABRICS = ['satin', 'velvet', 'tulle', 'chiffon', 'brocade', 'linen', 'organza', 'silk'];
 const CREATURES = ['moth', 'fox', 'crane', 'otter', 'wren', 'lynx', 'koi', 'tanuki', 'newt'];
 
 const pick = (choices) => choices[randomInt(choices.length)];
-
-export const newShareSlug = () =>
-  Array.from({ length: SLUG_LENGTH }, () => pick(SLUG_ALPHABET)).join('');
 
 /** Never made from the email address, which must stay private. */
 export const newUsername = () => `${pick(FABRICS)}_${pick(CREATURES)}${randomInt(100, 100_000)}`;
@@ -61,10 +57,11 @@ export async function createUser(db, now, { id = randomUUID(), email = null, use
 }
 
 /** The user as only they may see it. */
-export function presentUser({ trialStartedAt, ...user }, now) {
-  const plan = currentPlan(user, now);
+export function presentUser(app, { trialStartedAt, ...user }) {
+  const plan = currentPlan(user, app.now());
   return {
     ...user,
+    shareUrl: user.shareSlug && profileLink(app.config.publicUrl, user.shareSlug),
     plan,
     planExpiresAt: plan === 'free' ? null : user.planExpiresAt,
     trialUsed: trialStartedAt !== null,

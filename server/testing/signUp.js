@@ -3,29 +3,35 @@ import { addDays } from 'date-fns/addDays';
 import { startSession } from '../auth/sessions.js';
 import { createUser, findUser, presentUser } from '../me/users.js';
 
-/** Another device of an account. `call('POST', '/sync', body)` gives Fastify's inject answer. */
-export async function signInAgain(app, userId) {
+/** Another device of an account: `{id, user, token}` and the test server's calls, signed in. */
+export async function signInAgain(server, userId) {
+  const { app } = server;
   const token = await startSession(app.db, userId, app.now());
-  const headers = { authorization: `Bearer ${token}` };
+  const withoutBody = (method) => (path, options) => server[method](path, { token, ...options });
+  const withBody = (method) => (path, body, options) =>
+    server[method](path, body, { token, ...options });
   return {
     id: userId,
-    user: presentUser(await findUser(app.db, userId), app.now()),
+    user: presentUser(app, await findUser(app.db, userId)),
     token,
-    headers,
-    call: (method, url, payload, extraHeaders) =>
-      app.inject({ method, url, payload, headers: { ...headers, ...extraHeaders } }),
+    get: withoutBody('get'),
+    delete: withoutBody('delete'),
+    post: withBody('post'),
+    put: withBody('put'),
+    patch: withBody('patch'),
   };
 }
 
 /** A new signed-in account. `{ plan: 'pro' }` makes a subscriber; any `user` column can be set. */
-export async function signUp(app, { email = `${randomUUID()}@example.com`, ...columns } = {}) {
-  const { id } = await createUser(app.db, app.now(), { email });
+export async function signUp(server, { email = `${randomUUID()}@example.com`, ...columns } = {}) {
+  const { db, now } = server.app;
+  const { id } = await createUser(db, now(), { email });
   const subscribed = columns.plan && columns.plan !== 'free';
-  const planExpiresAt = subscribed ? addDays(app.now(), 30).toISOString() : null;
-  await app.db
+  const planExpiresAt = subscribed ? addDays(now(), 30).toISOString() : null;
+  await db
     .updateTable('user')
     .set({ planExpiresAt, ...columns })
     .where('id', '=', id)
     .execute();
-  return signInAgain(app, id);
+  return signInAgain(server, id);
 }
