@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineMessages } from '../messages.js';
 import { id, imageKey, requiredText, text } from '../records/fields.js';
 import { SLUG_PATTERN } from './links.js';
+import { plainLine, plainLines } from './plainText.js';
 import { HANDLE_PATTERN, HTTPS_LINK_PATTERN, MAX_SOCIAL_LINK_LENGTH, NETWORKS } from './socials.js';
 
 const say = defineMessages('profiles', {
@@ -45,9 +46,9 @@ export const socialSchema = z.union(
 /** Everything that a user can edit about their profile. */
 export const profileFieldsSchema = z.object({
   username: usernameSchema,
-  displayName: requiredText(MAX_PROFILE.displayName),
+  displayName: z.string().overwrite(plainLine).pipe(requiredText(MAX_PROFILE.displayName)),
   avatarKey: imageKey.nullable(),
-  bio: text(MAX_PROFILE.bio),
+  bio: z.string().overwrite(plainLines).pipe(text(MAX_PROFILE.bio)),
   socials: z
     .array(socialSchema)
     .max(MAX_PROFILE.socials, say('tooManySocials', { max: MAX_PROFILE.socials })),

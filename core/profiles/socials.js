@@ -10,7 +10,7 @@ const say = defineMessages('socials', {
 
 export const MAX_SOCIAL_LINK_LENGTH = 200;
 export const HANDLE_PATTERN = /^[\w.-]{1,60}$/;
-export const HTTPS_LINK_PATTERN = /^https:\/\/[^\s/?#@\\]+\.[^\s/?#@\\]+(?:[/?#]\S*)?$/;
+export const HTTPS_LINK_PATTERN = /^https:\/\/[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)+(?::\d+)?(?:[/?#][^\s\p{C}]*)?$/u;
 
 /** `page` is what comes before the handle in a profile's address; `aliases` are older forms. */
 export const NETWORKS = {
