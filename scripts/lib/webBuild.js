@@ -2,6 +2,8 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants } from 'node:zlib';
 import { glob } from 'tinyglobby';
 import { expoCommand } from './expo.js';
 import { ROOT, WEB_BUILD } from './paths.js';
@@ -23,6 +25,14 @@ async function hashSources() {
   return hash.digest('hex');
 }
 
+// The server sends a file's .br twin when there is one, so it never compresses the app itself.
+async function precompress() {
+  const files = await glob('**/*.{js,css,ttf,wasm}', { cwd: WEB_BUILD, absolute: true });
+  const options = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+  const compress = async (file) => promisify(brotliCompress)(await readFile(file), options);
+  await Promise.all(files.map(async (file) => writeFile(`${file}.br`, await compress(file))));
+}
+
 /** Exports the browser build, unless the one on disk was made from the same sources. */
 export async function ensureWebBuild() {
   const sources = await hashSources();
@@ -33,5 +43,6 @@ export async function ensureWebBuild() {
   // Workbox takes a second to load, which an up-to-date build should not pay.
   const { writeServiceWorker } = await import('./serviceWorker.js');
   await writeServiceWorker(WEB_BUILD);
+  await precompress();
   await writeFile(STAMP, sources);
 }
