@@ -1,0 +1,17 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import App from '../App';
+import { continueAsGuest, openSession, startSession } from '../store/session';
+
+/**
+ * Mounts the whole app and waits for its first screen: Welcome, or Home `as` 'guest' or an account
+ * from createAccount(). Stores and storage last as long as the test file.
+ */
+export async function renderApp({ as } = {}) {
+  if (as) {
+    await openSession();
+    await (as === 'guest' ? continueAsGuest() : startSession(as));
+  }
+  render(<App />);
+  await screen.findAllByRole('button');
+  return userEvent.setup();
+}

@@ -1,0 +1,16 @@
+import { configure } from '@testing-library/react-native';
+import { format } from 'node:util';
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+configure({ asyncUtilTimeout: 15_000 });
+
+// The real server answers when it likes, so React cannot be told of every update beforehand.
+const UNANNOUNCED_UPDATE = /not wrapped in act\(/;
+const errors = [];
+console.error = (...parts) => errors.push(format(...parts));
+
+afterEach(() => {
+  const unexpected = errors.splice(0).filter((error) => !UNANNOUNCED_UPDATE.test(error));
+  if (unexpected.length > 0) throw new Error(`console.error:\n${unexpected.join('\n\n')}`);
+});
