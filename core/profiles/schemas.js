@@ -84,3 +84,5 @@ export const publicProfileSchema = personSchema.extend({
     })
   ),
 });
+
+export const usernameCheckSchema = z.object({ free: z.boolean() });
