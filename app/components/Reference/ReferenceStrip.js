@@ -1,0 +1,1 @@
+export const ReferenceStrip = () => null;

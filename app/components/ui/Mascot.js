@@ -1,0 +1,13 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { mascotSvg } from '../../../core/theme/mascot';
+
+/** Moods: happy, cheering, curious, determined. */
+export const Mascot = memo(function Mascot({ mood = 'happy', size = 72 }) {
+  return (
+    <View aria-hidden>
+      <SvgXml xml={mascotSvg(mood)} width={size} height={size} />
+    </View>
+  );
+});

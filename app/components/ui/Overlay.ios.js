@@ -1,0 +1,13 @@
+import { View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+
+// A Modal cannot open over another, and a picker cannot open while one is closing.
+export function Overlay({ onClose, children }) {
+  return (
+    <FullWindowOverlay>
+      <View className="flex-1" accessibilityViewIsModal onAccessibilityEscape={onClose}>
+        {children}
+      </View>
+    </FullWindowOverlay>
+  );
+}

@@ -1,0 +1,27 @@
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from '../../theme/ThemeProvider';
+import { t } from '../../utils/i18n';
+import { Notice } from './Notice';
+
+/** Goes above a query's data: a spinner at first, then nothing, or why it may be out of date. */
+export function QueryStatus({ query, className = 'mb-3' }) {
+  const { colors } = useTheme();
+  const error = query.error ?? query.failureReason;
+  const offline = query.isPaused || error?.status === 0;
+  if (offline || error) {
+    const offlineText = t(query.data ? 'common.offlineWithData' : 'common.offline');
+    return (
+      <Notice
+        tone={offline ? 'warn' : 'danger'}
+        icon={offline ? 'wifi-off' : 'alert-circle'}
+        text={offline ? offlineText : error.message}
+        action={{ title: t('common.retry'), onPress: () => query.refetch() }}
+        className={className}
+      />
+    );
+  }
+  if (!query.isLoading) return null;
+  return (
+    <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} className="py-8" />
+  );
+}

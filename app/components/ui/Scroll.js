@@ -1,0 +1,14 @@
+import { ScrollView, View } from 'react-native';
+import { useRefreshControl } from './useRefreshControl';
+
+/** A scrolling page with the usual margins, for content that does not grow with the data. */
+export function Scroll({ onRefresh, className = 'gap-4', children, ...props }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl(onRefresh)}
+      {...props}>
+      <View className={`px-4 pb-8 pt-1 ${className}`}>{children}</View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,13 @@
+import { Pressable } from 'react-native';
+
+/** The base of every control: a role, a name, a 48-point touch area and a pressed look. */
+export function Tap({ label, role = 'button', className = '', ...props }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      className={`min-h-12 min-w-12 active:opacity-60 ${className}`}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { serverUrl } from '../device/serverUrl';
+import { routes } from './routes';
+
+// The browser build lives under /app, clear of the server's own routes.
+const BASE = /^\/?app(?=[/?]|$)/;
+const tabPaths = {
+  Home: '',
+  Projects: 'projects',
+  Calendar: 'calendar',
+  Events: 'events',
+  Friends: 'friends',
+};
+
+export const linking = {
+  prefixes: [createURL('/'), serverUrl],
+  config: {
+    initialRouteName: 'Main',
+    screens: {
+      Main: { path: '', screens: tabPaths },
+      ...Object.fromEntries(routes.map(({ name, path }) => [name, path])),
+    },
+  },
+  getStateFromPath: (path, config) => getStateFromPath(path.replace(BASE, ''), config),
+  getPathFromState(state, config) {
+    const path = getPathFromState(state, config);
+    return path === '/' ? path : `/app${path}`;
+  },
+};

@@ -1,0 +1,57 @@
+const { fixedColors, palettes } = require('../core/theme/palette.js');
+
+// Only type is in rem, so a browser's text size scales what a phone's text size would.
+const steps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 28];
+const largeSteps = [32, 36, 40, 44, 48, 52, 56, 60, 64, 72, 80, 96];
+const spacing = Object.fromEntries([...steps, ...largeSteps].map((n) => [n, `${n * 4}px`]));
+const type = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
+const themed = Object.keys(palettes.cream).map((name) => [name, `var(--${name})`]);
+
+module.exports = {
+  content: { relative: true, files: ['./App.js', './{components,navigation,screens}/**/*.js'] },
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    colors: { transparent: 'transparent', ...fixedColors, ...Object.fromEntries(themed) },
+    spacing: { px: '1px', ...spacing },
+    fontFamily: {
+      regular: ['Poppins_400Regular'],
+      strong: ['Poppins_600SemiBold'],
+      heavy: ['Poppins_800ExtraBold'],
+    },
+    fontWeight: {},
+    fontSize: {
+      xs: type(11, 16),
+      sm: type(13, 19),
+      base: type(15, 22),
+      input: type(16, 24),
+      lg: type(17, 24),
+      xl: type(18, 26),
+      '2xl': type(24, 32),
+      '3xl': type(30, 40),
+    },
+    borderRadius: {
+      none: '0px',
+      sm: '6px',
+      badge: '10px',
+      control: '14px',
+      row: '18px',
+      card: '24px',
+      sheet: '28px',
+      panel: '32px',
+      full: '9999px',
+    },
+    extend: {
+      maxWidth: { column: '560px' },
+      borderWidth: { card: '1.5px' },
+      keyframes: {
+        arrive: { from: { opacity: '0.4', transform: 'translateY(10px) scale(0.97)' } },
+        rise: { from: { transform: 'translateY(48px)' } },
+      },
+      animation: {
+        arrive: 'arrive 320ms cubic-bezier(0.3, 1.5, 0.6, 1)',
+        rise: 'rise 220ms cubic-bezier(0.2, 0.9, 0.3, 1)',
+      },
+    },
+  },
+};

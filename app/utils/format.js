@@ -1,0 +1,46 @@
+import { getLocales } from 'expo-localization';
+import { daysBetween } from '../../core/days';
+import { formatMoney } from '../../core/money/format';
+import { t } from './i18n';
+
+export const locale = getLocales()[0].languageTag;
+
+const DAY_STYLES = {
+  weekday: { weekday: 'short' },
+  short: { day: 'numeric', month: 'short' },
+  withYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  long: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+};
+const dayFormats = {};
+
+// Formatting in UTC keeps a day the same day after the device changes time zone.
+function formatDay(day, style) {
+  dayFormats[style] ??= new Intl.DateTimeFormat(locale, { ...DAY_STYLES[style], timeZone: 'UTC' });
+  return dayFormats[style].format(new Date(day));
+}
+
+export const money = (mils, currency) => formatMoney(mils, currency, locale);
+/** Leaves ".00" off whole amounts, for tight places. */
+export const shortMoney = (mils, currency) =>
+  formatMoney(mils, currency, locale, { trimZeros: true });
+export const percent = (value) => t('common.percent', { value });
+
+export const longDay = (day) => formatDay(day, 'long');
+export const shortDay = (day, today) =>
+  formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear');
+
+/** "Today", "Tomorrow", "Sat", "18 Jan". */
+export function nearDay(day, today) {
+  const days = daysBetween(today, day);
+  if (days === 0) return t('common.today');
+  if (days === 1) return t('common.tomorrow');
+  return days > 1 && days < 7 ? formatDay(day, 'weekday') : shortDay(day, today);
+}
+
+/** A moment, such as "6 Jan, 14:05". */
+export const moment = (instant) =>
+  new Date(instant).toLocaleString(locale, {
+    ...DAY_STYLES.short,
+    hour: 'numeric',
+    minute: '2-digit',
+  });
