@@ -1,5 +1,13 @@
 // Jest runs CommonJS, so Babel must also translate the libraries that ship only ES modules.
-const UNTRANSLATED = ['@?react-native', '@?expo', '@react-navigation', '@shopify', 'nativewind', 'uuid'];
+const UNTRANSLATED = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify',
+  'nativewind',
+  'nanoid',
+  'uuid',
+];
 
 const phone = (platform) => ({
   preset: `jest-expo/${platform}`,

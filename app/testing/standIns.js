@@ -15,7 +15,10 @@ jest.mock('expo-secure-store', () => require('./standIns/secureStore'));
 
 jest.mock('expo-constants', () => {
   const constants = jest.requireActual('expo-constants');
-  const expoConfig = { scheme: 'cosplayplanner', extra: { serverUrl: process.env.TEST_SERVER_URL } };
+  const expoConfig = {
+    scheme: 'cosplayplanner',
+    extra: { serverUrl: process.env.TEST_SERVER_URL },
+  };
   return { ...constants, __esModule: true, default: { ...constants.default, expoConfig } };
 });
 
