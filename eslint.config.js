@@ -48,7 +48,7 @@ export default defineConfig([
       'no-restricted-syntax': ['error', ...hermesSyntax, ...colourSyntax, ...untranslatedSyntax],
     },
   },
-  { files: ['app/theme/**'], rules: { 'no-restricted-syntax': ['error', ...hermesSyntax] } },
+  { files: ['{app,core}/theme/**'], rules: { 'no-restricted-syntax': ['error', ...hermesSyntax] } },
   {
     files: ['{app,core}/**'],
     ignores: [...TESTS, '**/*.web.js'],

@@ -8,6 +8,11 @@ const fromRoot = (folder) => path.resolve(__dirname, '..', folder);
 config.watchFolders = [__dirname, fromRoot('core'), fromRoot('node_modules')];
 config.resolver.assetExts.push('wasm');
 
+// A module runs when one of its exports is first used, so start-up pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = withNativeWind(config, {
   input: path.join(__dirname, 'global.css'),
   configPath: path.join(__dirname, 'tailwind.config.cjs'),

@@ -6,7 +6,7 @@ const TRANSLATE = 'Put text in a locale file and show it with t().';
 export const colourSyntax = [
   `Literal[value=${COLOUR}]`,
   `TemplateElement[value.raw=${COLOUR}]`,
-].map((selector) => ({ selector, message: 'Colours live in app/theme.' }));
+].map((selector) => ({ selector, message: 'Colours live in core/theme.' }));
 
 export const untranslatedSyntax = [
   'JSXText[value=/[A-Za-z]{2}/]',
