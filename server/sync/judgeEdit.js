@@ -1,0 +1,97 @@
+import { beats, sameContent, sameVersion, stampAfter, stampOf } from '../../core/sync/versions.js';
+import { say } from './messages.js';
+import { accessProblem, exceedsProjectLimit, refuse, stateProblem } from './permissions.js';
+import { DELETED, LIVE, versionOf, WITH_PROJECT } from './records.js';
+
+// The app corrects its own stamps. This stops any other client from locking a record.
+const MAX_STAMP_LEAD_MS = 24 * 60 * 60 * 1000;
+
+const withFields = (edit, fields) => ({ ...edit, record: { ...edit.record, ...fields } });
+
+function nextArrival(batch) {
+  const projects = batch.all('project', batch.actorId);
+  return 1 + projects.reduce((last, { record }) => Math.max(last, record.arrival), 0);
+}
+
+function withServerFields(batch, edit, stored) {
+  const record = { ...(edit.bare && stored.record), ...edit.record };
+  record.createdAt ??= stored?.record.createdAt ?? record.updatedAt;
+  if ('ownerId' in record) record.ownerId = batch.actorId;
+  if (edit.kind === 'project') {
+    record.collaboratorIds = stored?.record.collaboratorIds ?? [];
+    record.arrival = stored?.record.arrival ?? nextArrival(batch);
+  }
+  return { ...edit, record };
+}
+
+// The stamp comes from the edit alone, so a repeat of the edit gives this same version.
+const asArchived = (edit) =>
+  withFields(edit, { archived: true, updatedAt: stampAfter(edit.record.updatedAt, new Date(0)) });
+
+const isRepeat = (edit, held) =>
+  sameVersion(edit, held) || (edit.kind === 'project' && sameVersion(asArchived(edit), held));
+
+/** Offers a replaced version back to its author, and to the person who replaced it. */
+export function reportReplaced(batch, stored) {
+  const notice = { type: 'replaced', kind: stored.kind, ...versionOf(stored) };
+  for (const userId of [stored.editorId, batch.actorId]) batch.log.notice(userId, notice);
+}
+
+function replacesUnseen(batch, edit, stored) {
+  if (!stored || edit.kind === 'achievement' || stored.deviceId === batch.deviceId) return false;
+  const seen = Date.parse(edit.baseUpdatedAt) >= stampOf(stored);
+  return !seen && !sameContent(edit, versionOf(stored));
+}
+
+function store(batch, edit, stored) {
+  if (replacesUnseen(batch, edit, stored)) reportReplaced(batch, stored);
+  const { key, kind, record, baseCursor } = edit;
+  const project = kind === 'task' ? batch.project(record.projectId) : null;
+  const undeleted = project && project.state !== LIVE ? WITH_PROJECT : LIVE;
+  batch.put({
+    key,
+    kind,
+    record,
+    baseCursor,
+    ownerId: project?.ownerId ?? batch.actorId,
+    projectId: kind === 'project' ? record.id : (project?.record.id ?? null),
+    state: edit.deleted ? DELETED : undeleted,
+    editorId: batch.actorId,
+    deviceId: batch.deviceId,
+    asSent: kind === 'task' && !edit.bare && !edit.restamped,
+  });
+}
+
+function storeArchived(batch, edit, stored) {
+  const archived = asArchived(edit);
+  const message = say('project_limit', { limit: batch.limitsOf(batch.actorId).activeProjects });
+  store(batch, archived, stored);
+  batch.log.notice(batch.actorId, { type: 'archived', record: archived.record, message });
+  return { status: 200, code: 'project_limit', message, record: archived.record };
+}
+
+/** Applies one checked edit to the batch, and returns its result for the sender. */
+export function judgeEdit(batch, given) {
+  const stored = batch.get(given.key);
+  if (given.bare && !stored) return { status: 200 };
+  const denied = accessProblem(batch, given, stored);
+  if (denied) return denied;
+
+  let edit = withServerFields(batch, given, stored);
+  const held = stored && versionOf(stored);
+  if (stampOf(edit) > batch.now.getTime() + MAX_STAMP_LEAD_MS) {
+    if (held && sameContent(edit, held)) return { status: 200, ...held };
+    const updatedAt = stampAfter(held?.record.updatedAt, batch.now);
+    edit = { ...withFields(edit, { updatedAt }), restamped: true };
+  }
+  if (held && isRepeat(edit, held)) {
+    return edit.kind === 'project' ? { status: 200, ...held } : { status: 200 };
+  }
+  if (held && !beats(edit, held)) return { ...refuse(409, 'newer_version'), ...held };
+
+  const problem = stateProblem(batch, edit, stored);
+  if (problem) return problem;
+  if (exceedsProjectLimit(batch, edit)) return storeArchived(batch, edit, stored);
+  store(batch, edit, stored);
+  return edit.restamped ? { status: 200, record: edit.record, deleted: edit.deleted } : { status: 200 };
+}

@@ -1,0 +1,42 @@
+import { withChangeLog } from './changeLog.js';
+import { lockOwners, recordKey, saveStored, selectStored } from './records.js';
+
+const findProject = async (trx, id) =>
+  (await selectStored(trx, (query) => query.where('key', '=', recordKey('project', id))))[0];
+
+async function setAccess(trx, { ownerId, projectId, userId }, isMember) {
+  await lockOwners(trx, [ownerId]);
+  const project = await findProject(trx, projectId);
+  if (project?.ownerId !== ownerId || userId === ownerId) return false;
+  const others = project.record.collaboratorIds.filter((id) => id !== userId);
+  const wasMember = others.length < project.record.collaboratorIds.length;
+  if (wasMember === isMember) return false;
+
+  const collaboratorIds = isMember ? [...others, userId] : others;
+  await saveStored(trx, [{ ...project, record: { ...project.record, collaboratorIds } }]);
+  const membership = isMember
+    ? trx.insertInto('projectMember').values({ userId, projectId, ownerId })
+    : trx.deleteFrom('projectMember').where('userId', '=', userId).where('projectId', '=', projectId);
+  await membership.execute();
+
+  const rows = await trx.selectFrom('record').select('key').where('projectId', '=', projectId).execute();
+  await withChangeLog(trx, (log) => {
+    for (const memberId of [ownerId, userId, ...others]) log.change(memberId, project.key);
+    for (const { key } of rows) log.change(userId, key);
+  });
+  return true;
+}
+
+// Each takes `{ ownerId, projectId, userId }` and resolves to whether anything changed. Nothing
+// does unless the project is that owner's. The project keeps its stamp, so no edit conflicts.
+export const grantAccess = (trx, membership) => setAccess(trx, membership, true);
+export const revokeAccess = (trx, membership) => setAccess(trx, membership, false);
+
+/** Revokes every membership that `narrow(query)` finds. */
+export async function revokeAll(trx, ownerIds, narrow) {
+  await lockOwners(trx, ownerIds);
+  const memberships = await narrow(trx.selectFrom('projectMember').selectAll()).execute();
+  await withChangeLog(trx, async () => {
+    for (const membership of memberships) await revokeAccess(trx, membership);
+  });
+}

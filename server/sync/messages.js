@@ -1,0 +1,16 @@
+import { defineMessages } from '../../core/messages.js';
+
+export const say = defineMessages('sync', {
+  account_deleted: 'This account has been deleted.',
+  unknown_kind: 'The server does not know this kind of record.',
+  newer_version: 'A newer version was saved first.',
+  not_yours: 'This belongs to someone else.',
+  no_project: 'Its project is gone, or is no longer shared with you.',
+  owner_only: 'Only the project’s owner can change the project, or delete or move a task.',
+  project_deleted: 'Its project was deleted.',
+  project_locked:
+    'The free plan has {{limit}} active projects, so this one is read-only until some are archived.',
+  project_limit:
+    'The free plan has {{limit}} active projects, so this one was archived. Nothing in it is lost.',
+  going_limit: 'The free plan has {{limit}} upcoming events marked Going.',
+});

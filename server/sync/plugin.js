@@ -1,0 +1,32 @@
+import { forgetOldNotices } from './changeLog.js';
+import { revokeAll } from './members.js';
+
+const SWEEP_MS = 6 * 60 * 60 * 1000;
+
+async function deleteAccount({ trx, userId }) {
+  const shared = await trx.selectFrom('projectMember').select('ownerId').where('userId', '=', userId).execute();
+  await revokeAll(trx, [userId, ...shared.map(({ ownerId }) => ownerId)], (query) =>
+    query.where((eb) => eb.or([eb('ownerId', '=', userId), eb('userId', '=', userId)]))
+  );
+  for (const table of ['record', 'syncLock']) {
+    await trx.deleteFrom(table).where('ownerId', '=', userId).execute();
+  }
+  for (const table of ['change', 'notice', 'syncCounter']) {
+    await trx.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+}
+
+const stopCollaborating = ({ trx, userIds }) =>
+  revokeAll(trx, userIds, (query) =>
+    query.where('ownerId', 'in', userIds).where('userId', 'in', userIds)
+  );
+
+export default async function syncPlugin(app) {
+  app.lifecycle.on('accountDeleting', deleteAccount);
+  app.lifecycle.on('friendshipEnded', stopCollaborating);
+
+  const sweep = () =>
+    forgetOldNotices(app.db, app.now()).catch((err) => app.log.warn({ err }, 'Notice sweep failed'));
+  const timer = setInterval(sweep, SWEEP_MS).unref();
+  app.addHook('onClose', async () => clearInterval(timer));
+}

@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { inSendingOrder } from '../../core/sync/protocol.js';
+import { Refusal } from '../Refusal.js';
+import { openBatch } from './batch.js';
+import { withChangeLog } from './changeLog.js';
+import { judgeEdit } from './judgeEdit.js';
+import { say } from './messages.js';
+import { carryTasksAlong } from './projectTasks.js';
+import { readEdit } from './readEdit.js';
+import { LIVE, recordKey, saveStored } from './records.js';
+
+const collaboratorsOf = (batch, stored) =>
+  stored?.projectId ? batch.project(stored.projectId).record.collaboratorIds : [];
+
+function logWritten(batch, { before, after }) {
+  // A collaborator's device is sent its own edits too, since it drops them when access lapses.
+  const isHeld = after.asSent && after.ownerId === batch.actorId;
+  batch.log.change(after.ownerId, after.key, isHeld ? batch.deviceId : null);
+  for (const userId of [...collaboratorsOf(batch, before), ...collaboratorsOf(batch, after)]) {
+    batch.log.change(userId, after.key);
+  }
+}
+
+/** A write as `recordsWritten` tells it. `before` is null unless the record was live. */
+const toLifecycleChange = ({ before, after }) => ({
+  kind: after.kind,
+  ownerId: after.ownerId,
+  before: before?.state === LIVE ? before.record : null,
+  after: after.record,
+  deleted: after.state !== LIVE,
+});
+
+async function writeBatch(app, trx, context, edits) {
+  const batch = await openBatch(trx, context, edits);
+  // The account was deleted while this request waited for the lock.
+  if (!batch.limitsOf(batch.actorId)) throw new Refusal(401, 'account_deleted', say('account_deleted'));
+  for (const edit of inSendingOrder(edits)) Object.assign(edit.result, judgeEdit(batch, edit));
+  await carryTasksAlong(trx, batch);
+
+  const written = batch.written();
+  if (written.length === 0) return;
+  await saveStored(
+    trx,
+    written.map(({ after }) => after)
+  );
+  for (const write of written) logWritten(batch, write);
+  const changes = written.map(toLifecycleChange);
+  await app.lifecycle.emitSerial('recordsWritten', { trx, actorId: batch.actorId, changes });
+}
+
+/** Stores a user's edits in one transaction, and returns a result for each, in order. */
+export async function pushEdits(app, actorId, { edits: given, deviceId = randomUUID() }) {
+  const edits = [];
+  const results = given.map((raw) => {
+    const result = { id: typeof raw.record?.id === 'string' ? raw.record.id.slice(0, 64) : null };
+    const edit = readEdit(raw);
+    if (edit.problem) return { ...result, status: 400, code: 'invalid', message: edit.problem };
+    edits.push({ ...edit, key: recordKey(edit.kind, edit.record.id, actorId), result });
+    return result;
+  });
+  if (edits.length === 0) return results;
+  await app.db
+    .transaction()
+    .execute((trx) =>
+      withChangeLog(trx, (log) =>
+        writeBatch(app, trx, { actorId, deviceId, now: app.now(), log }, edits)
+      )
+    );
+  return results;
+}

@@ -1,0 +1,112 @@
+import { z } from 'zod';
+import { KINDS } from '../../core/records/kinds.js';
+import { MAX_EDITS, MAX_WAIT_SECONDS } from '../../core/sync/protocol.js';
+import { cursorSchema } from './cursor.js';
+import { pageAsJson, readPage } from './pull.js';
+import { pushEdits } from './push.js';
+
+const BODY_LIMIT = 8_000_000;
+
+const deviceId = z.string().min(1).max(64).optional();
+const record = z.unknown().describe('A record of its kind, with `id` and `updatedAt`');
+const unchecked = (description) => z.unknown().optional().describe(description);
+
+// An edit's own fields are checked later, one edit at a time.
+const pushBody = z.object({
+  deviceId,
+  edits: z
+    .array(
+      z.object({
+        kind: unchecked(KINDS.join(', ')),
+        record: record.optional(),
+        deleted: unchecked('true to delete the record'),
+        baseUpdatedAt: unchecked('The stamp of the version that the edit was made on'),
+        baseCursor: unchecked('For a deleted project, the cursor at which it was deleted'),
+      })
+    )
+    .max(MAX_EDITS, `Send at most ${MAX_EDITS} edits at a time.`),
+});
+
+const result = z.object({
+  id: z.string().nullable(),
+  status: z.int(),
+  code: z.string().optional(),
+  message: z.string().optional(),
+  record: record.optional(),
+  deleted: z.boolean().optional(),
+});
+
+const pullQuery = z.object({
+  since: cursorSchema.optional(),
+  wait: z.coerce.number().min(0).default(0).describe(`Seconds, cut to ${MAX_WAIT_SECONDS}`),
+  deviceId,
+});
+
+const flag = z.literal(true).optional();
+const page = z.object({
+  changes: z.array(
+    z.object({ kind: z.enum(KINDS), record, deleted: flag, withProject: flag, gone: flag })
+  ),
+  notices: z.array(z.looseObject({ type: z.string() })),
+  cursor: z.string(),
+  more: z.boolean(),
+  reset: z.boolean(),
+  now: z.iso.datetime(),
+});
+
+const hasNews = ({ changes, notices, reset }) => changes.length + notices.length > 0 || reset;
+
+async function waitForPage(app, request, reply) {
+  const userId = request.user.id;
+  const deadline = Date.now() + Math.min(request.query.wait, MAX_WAIT_SECONDS) * 1000;
+  let { since } = request.query;
+  let watcher;
+  reply.raw.once('close', () => watcher.stop());
+  for (;;) {
+    watcher = app.waker.watch(userId, Math.max(0, deadline - Date.now()));
+    try {
+      const found = await readPage(app.db, userId, { since, deviceId: request.query.deviceId });
+      if (hasNews(found) || Date.now() >= deadline || !(await watcher.woken)) return found;
+      since = found.cursor;
+    } finally {
+      watcher.stop();
+    }
+  }
+}
+
+export default async function syncRoutes(app) {
+  const perUser = (max) => ({
+    rateLimit: { max, timeWindow: '1 minute', hook: 'preHandler', keyGenerator: ({ user }) => user.id },
+  });
+
+  app.post(
+    '/sync',
+    {
+      config: perUser(6000),
+      bodyLimit: BODY_LIMIT,
+      schema: {
+        summary: 'Store queued edits. Each gets its own status',
+        body: pushBody,
+        response: { 200: z.object({ results: z.array(result) }) },
+      },
+    },
+    async (request) => ({ results: await pushEdits(app, request.user.id, request.body) })
+  );
+
+  app.get(
+    '/sync',
+    {
+      config: perUser(12_000),
+      schema: {
+        summary: 'Changes and notices since a cursor, waiting for some if asked to',
+        querystring: pullQuery,
+        response: { 200: page },
+      },
+    },
+    async (request, reply) => {
+      const found = await waitForPage(app, request, reply);
+      reply.type('application/json; charset=utf-8').header('cache-control', 'no-store');
+      return pageAsJson(found, app.now());
+    }
+  );
+}
