@@ -52,7 +52,13 @@ async function writeLog(trx, news) {
     let seq = last - changes.size - notices.size;
     for (const [key, heldBy] of changes) changeRows.push({ userId, key, seq: ++seq, heldBy });
     for (const body of notices) {
-      noticeRows.push({ userId, hash: hash('sha256', body, 'base64url'), seq: ++seq, body, sentAt });
+      noticeRows.push({
+        userId,
+        hash: hash('sha256', body, 'base64url'),
+        seq: ++seq,
+        body,
+        sentAt,
+      });
     }
   }
   await upsert(trx, 'change', 'key', changeRows);

@@ -93,5 +93,7 @@ export function judgeEdit(batch, given) {
   if (problem) return problem;
   if (exceedsProjectLimit(batch, edit)) return storeArchived(batch, edit, stored);
   store(batch, edit, stored);
-  return edit.restamped ? { status: 200, record: edit.record, deleted: edit.deleted } : { status: 200 };
+  return edit.restamped
+    ? { status: 200, record: edit.record, deleted: edit.deleted }
+    : { status: 200 };
 }

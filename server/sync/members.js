@@ -16,10 +16,17 @@ async function setAccess(trx, { ownerId, projectId, userId }, isMember) {
   await saveStored(trx, [{ ...project, record: { ...project.record, collaboratorIds } }]);
   const membership = isMember
     ? trx.insertInto('projectMember').values({ userId, projectId, ownerId })
-    : trx.deleteFrom('projectMember').where('userId', '=', userId).where('projectId', '=', projectId);
+    : trx
+        .deleteFrom('projectMember')
+        .where('userId', '=', userId)
+        .where('projectId', '=', projectId);
   await membership.execute();
 
-  const rows = await trx.selectFrom('record').select('key').where('projectId', '=', projectId).execute();
+  const rows = await trx
+    .selectFrom('record')
+    .select('key')
+    .where('projectId', '=', projectId)
+    .execute();
   await withChangeLog(trx, (log) => {
     for (const memberId of [ownerId, userId, ...others]) log.change(memberId, project.key);
     for (const { key } of rows) log.change(userId, key);

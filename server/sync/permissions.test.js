@@ -11,13 +11,17 @@ after(() => server.close());
 
 const inTransaction = (work) => server.db.transaction().execute(work);
 const outcomes = (results) => results.map(({ status, code }) => code ?? status);
-const several = (count, kind, make) => Array.from({ length: count }, () => ({ kind, record: make() }));
+const several = (count, kind, make) =>
+  Array.from({ length: count }, () => ({ kind, record: make() }));
 
 async function sharedProject() {
   const [owner, friend] = [await signUp(server, { plan: 'pro' }), await signUp(server)];
   const project = aProject();
   const task = aTask(project);
-  await push(owner, [{ kind: 'project', record: project }, { kind: 'task', record: task }]);
+  await push(owner, [
+    { kind: 'project', record: project },
+    { kind: 'task', record: task },
+  ]);
   const membership = { ownerId: owner.id, projectId: project.id, userId: friend.id };
   await inTransaction((trx) => grantAccess(trx, membership));
   const { cursor, changes } = await pull(friend);
@@ -50,7 +54,13 @@ test('a stranger learns nothing, even from an edit that would lose', async () =>
     editOf('project', project, { updatedAt }),
     editOf('task', task, { updatedAt }),
   ]);
-  assert.deepEqual(results.map(({ status, record }) => [status, record]), [[403, undefined], [403, undefined]]);
+  assert.deepEqual(
+    results.map(({ status, record }) => [status, record]),
+    [
+      [403, undefined],
+      [403, undefined],
+    ]
+  );
 });
 
 test('lost access is not a deletion, and a stale edit cannot give it back', async () => {
@@ -65,7 +75,10 @@ test('lost access is not a deletion, and a stale edit cannot give it back', asyn
 test('a task that moves to a private project leaves the collaborator', async () => {
   const { owner, friend, task, cursor } = await sharedProject();
   const secret = aProject();
-  await push(owner, [{ kind: 'project', record: secret }, editOf('task', task, { projectId: secret.id })]);
+  await push(owner, [
+    { kind: 'project', record: secret },
+    editOf('task', task, { projectId: secret.id }),
+  ]);
   const { changes } = await pull(friend, cursor);
   assert.deepEqual(changes, [{ kind: 'task', record: { id: task.id }, gone: true }]);
 });
@@ -73,7 +86,9 @@ test('a task that moves to a private project leaves the collaborator', async () 
 test('ending a friendship ends access', async () => {
   const { owner, friend, cursor } = await sharedProject();
   const userIds = [friend.id, owner.id];
-  await inTransaction((trx) => server.app.lifecycle.emitSerial('friendshipEnded', { trx, userIds }));
+  await inTransaction((trx) =>
+    server.app.lifecycle.emitSerial('friendshipEnded', { trx, userIds })
+  );
   assert.deepEqual(await goneSince(friend, cursor), GONE);
 });
 
@@ -92,9 +107,14 @@ test('a project over the free limit is stored archived, once, with its tasks', a
   edits.push({ kind: 'task', record: aTask(edits[10].record) });
   const results = await push(account, edits);
   assert.deepEqual(outcomes(results).slice(9), [200, 'project_limit', 200]);
-  assert.ok(results[10].record.archived && results[10].record.updatedAt > edits[10].record.updatedAt);
+  assert.ok(
+    results[10].record.archived && results[10].record.updatedAt > edits[10].record.updatedAt
+  );
   const page = await pull(account, cursor);
-  assert.deepEqual(page.notices.map(({ type }) => type), ['archived']);
+  assert.deepEqual(
+    page.notices.map(({ type }) => type),
+    ['archived']
+  );
 
   assert.deepEqual(outcomes(await push(account, edits)), Array(12).fill(200));
   assert.equal((await pull(account, page.cursor)).cursor, page.cursor);
@@ -104,7 +124,10 @@ test('parallel requests cannot get past the project limit', async () => {
   const account = await signUp(server);
   await Promise.all(several(14, 'project', aProject).map((edit) => push(account, [edit])));
   const projects = await listRecords(server.db, account.id, 'project');
-  assert.deepEqual([projects.length, projects.filter(({ archived }) => !archived).length], [14, 10]);
+  assert.deepEqual(
+    [projects.length, projects.filter(({ archived }) => !archived).length],
+    [14, 10]
+  );
 });
 
 test('after expiry the first ten received stay editable, until one is archived', async () => {
@@ -124,7 +147,9 @@ test('after expiry the first ten received stay editable, until one is archived',
 
 test('a free account goes to five upcoming events, and past ones do not count', async () => {
   const account = await signUp(server);
-  const past = aPlan({ event: { ...aPlan().event, startDate: '2020-01-01', endDate: '2020-01-02' } });
+  const past = aPlan({
+    event: { ...aPlan().event, startDate: '2020-01-01', endDate: '2020-01-02' },
+  });
   const plans = several(6, 'eventPlan', aPlan);
   const results = await push(account, [{ kind: 'eventPlan', record: past }, ...plans]);
   assert.deepEqual(outcomes(results), [200, 200, 200, 200, 200, 200, 'going_limit']);

@@ -4,7 +4,11 @@ import { revokeAll } from './members.js';
 const SWEEP_MS = 6 * 60 * 60 * 1000;
 
 async function deleteAccount({ trx, userId }) {
-  const shared = await trx.selectFrom('projectMember').select('ownerId').where('userId', '=', userId).execute();
+  const shared = await trx
+    .selectFrom('projectMember')
+    .select('ownerId')
+    .where('userId', '=', userId)
+    .execute();
   await revokeAll(trx, [userId, ...shared.map(({ ownerId }) => ownerId)], (query) =>
     query.where((eb) => eb.or([eb('ownerId', '=', userId), eb('userId', '=', userId)]))
   );
@@ -26,7 +30,9 @@ export default async function syncPlugin(app) {
   app.lifecycle.on('friendshipEnded', stopCollaborating);
 
   const sweep = () =>
-    forgetOldNotices(app.db, app.now()).catch((err) => app.log.warn({ err }, 'Notice sweep failed'));
+    forgetOldNotices(app.db, app.now()).catch((err) =>
+      app.log.warn({ err }, 'Notice sweep failed')
+    );
   const timer = setInterval(sweep, SWEEP_MS).unref();
   app.addHook('onClose', async () => clearInterval(timer));
 }

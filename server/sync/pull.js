@@ -18,7 +18,10 @@ const readChanges = (db, userId, { after, upTo, deviceId }) =>
     .selectFrom('change')
     .leftJoin('record', (join) =>
       join.onRef('record.key', '=', 'change.key').on((eb) => {
-        const shared = eb.selectFrom('projectMember').select('projectId').where('userId', '=', userId);
+        const shared = eb
+          .selectFrom('projectMember')
+          .select('projectId')
+          .where('userId', '=', userId);
         return eb.or([eb('record.ownerId', '=', userId), eb('record.projectId', 'in', shared)]);
       })
     )

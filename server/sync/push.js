@@ -33,7 +33,8 @@ const toLifecycleChange = ({ before, after }) => ({
 async function writeBatch(app, trx, context, edits) {
   const batch = await openBatch(trx, context, edits);
   // The account was deleted while this request waited for the lock.
-  if (!batch.limitsOf(batch.actorId)) throw new Refusal(401, 'account_deleted', say('account_deleted'));
+  if (!batch.limitsOf(batch.actorId))
+    throw new Refusal(401, 'account_deleted', say('account_deleted'));
   for (const edit of inSendingOrder(edits)) Object.assign(edit.result, judgeEdit(batch, edit));
   await carryTasksAlong(trx, batch);
 

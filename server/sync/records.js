@@ -32,10 +32,12 @@ export const selectStored = async (db, narrow) =>
   (await narrow(db.selectFrom('record').selectAll()).execute()).map(fromRow);
 
 export function saveStored(trx, stored) {
-  const rows = stored.map(({ key, kind, ownerId, projectId, state, editorId, deviceId, record }) => {
-    const body = JSON.stringify(record);
-    return { key, kind, id: record.id, ownerId, projectId, state, body, editorId, deviceId };
-  });
+  const rows = stored.map(
+    ({ key, kind, ownerId, projectId, state, editorId, deviceId, record }) => {
+      const body = JSON.stringify(record);
+      return { key, kind, id: record.id, ownerId, projectId, state, body, editorId, deviceId };
+    }
+  );
   const changeable = ['projectId', 'state', 'body', 'editorId', 'deviceId'];
   const replace = (eb) =>
     Object.fromEntries(changeable.map((column) => [column, eb.ref(`excluded.${column}`)]));
@@ -54,7 +56,9 @@ export function saveStored(trx, stored) {
 }
 
 async function selectLive(db, narrow) {
-  const rows = await narrow(db.selectFrom('record').select('body').where('state', '=', LIVE)).execute();
+  const rows = await narrow(
+    db.selectFrom('record').select('body').where('state', '=', LIVE)
+  ).execute();
   return rows.map(({ body }) => JSON.parse(body));
 }
 

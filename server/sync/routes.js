@@ -76,7 +76,12 @@ async function waitForPage(app, request, reply) {
 
 export default async function syncRoutes(app) {
   const perUser = (max) => ({
-    rateLimit: { max, timeWindow: '1 minute', hook: 'preHandler', keyGenerator: ({ user }) => user.id },
+    rateLimit: {
+      max,
+      timeWindow: '1 minute',
+      hook: 'preHandler',
+      keyGenerator: ({ user }) => user.id,
+    },
   });
 
   app.post(

@@ -14,7 +14,11 @@ export const aProject = (fields) => fresh({ character: 'Frieren', currency: 'USD
 export const aTask = (project, fields) => fresh({ projectId: project.id, title: 'Wig', ...fields });
 export const aPlan = (fields) => {
   const days = { startDate: '2099-05-01', endDate: '2099-05-02' };
-  return fresh({ going: true, event: { name: 'Con', venue: 'Hall', city: 'Leeds', ...days }, ...fields });
+  return fresh({
+    going: true,
+    event: { name: 'Con', venue: 'Hall', city: 'Leeds', ...days },
+    ...fields,
+  });
 };
 
 /** The edit that changes `record`, as a device that has seen it would send it. */
