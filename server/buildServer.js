@@ -6,6 +6,7 @@ import fastifyPlugin from 'fastify-plugin';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { migrate } from './db/migrate.js';
 import { openDatabase } from './db/openDatabase.js';
+import { drainOnClose } from './http/drain.js';
 import { answerError, answerNotFound } from './http/errors.js';
 import { loggerOptions } from './http/logger.js';
 import { protect } from './http/protect.js';
@@ -41,6 +42,7 @@ export async function buildServer(config, options = {}) {
     trustProxy: config.trustProxy,
     bodyLimit: BODY_LIMIT,
     requestTimeout: 120_000,
+    forceCloseConnections: true,
     frameworkErrors: answerError,
   });
   app.decorate('config', config).decorate('now', now).decorate('print', print);
@@ -50,6 +52,7 @@ export async function buildServer(config, options = {}) {
   app.addHook('onRoute', onRoute);
 
   await connectStorage(app);
+  drainOnClose(app);
   await protect(app);
   await app.register(compress, FAST_COMPRESSION);
   for (const [, plugin] of await importFromSubjects('plugin.js')) {

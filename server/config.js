@@ -6,6 +6,11 @@ import { importFromSubjects } from './subjects.js';
 
 const PORT_RULE = 'must be a number from 0 to 65535';
 
+const proxyAddress = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must list the addresses or ranges of your proxies, such as 127.0.0.1,10.0.0.0/8'
+);
+
 const SETTINGS = {
   PORT: z.coerce
     .number(PORT_RULE)
@@ -21,12 +26,17 @@ const SETTINGS = {
     .transform((url) => new URL(url).origin)
     .optional(),
   DATABASE_URL: z
-    .union(
-      [z.literal(':memory:'), z.url({ protocol: /^postgres(ql)?$/ })],
+    .string()
+    .regex(
+      /^(postgres(ql)?:\/\/|:memory:$)/,
       'must look like postgres://user:password@host/database'
     )
     .optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(z.array(proxyAddress))
+    .optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
 };
 

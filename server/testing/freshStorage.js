@@ -5,8 +5,11 @@ import path from 'node:path';
 import { sql } from 'kysely';
 import { openDatabase } from '../db/openDatabase.js';
 
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
+const TEST_S3_URL = process.env.TEST_S3_URL;
+
 async function onPostgres(statement) {
-  const db = await openDatabase({ databaseUrl: process.env.TEST_DATABASE_URL });
+  const db = await openDatabase({ databaseUrl: TEST_DATABASE_URL });
   await statement.execute(db).finally(() => db.destroy());
 }
 
@@ -21,7 +24,6 @@ function withPath(address, pathname) {
  * database and a new folder of the bucket when TEST_DATABASE_URL and TEST_S3_URL are set.
  */
 export async function freshStorage() {
-  const { TEST_DATABASE_URL, TEST_S3_URL } = process.env;
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const dataDir = await mkdtemp(path.join(tmpdir(), 'cosplay-planner-'));
   if (TEST_DATABASE_URL) await onPostgres(sql`create database ${sql.id(name)}`);

@@ -3,8 +3,8 @@
  * `{token, headers, signal}` as options. Each resolves to `{status, headers, body}` and never throws
  * on a status. Bytes are sent as they are, and the answer is JSON, text or a Buffer by its type.
  */
-export function httpClient(baseUrl) {
-  async function call(method, path, { body, token, headers, signal } = {}) {
+export function httpClient(baseUrl, usualToken) {
+  async function call(method, path, { body, token = usualToken, headers, signal } = {}) {
     const isBytes = body instanceof Uint8Array;
     const response = await fetch(baseUrl + path, {
       method,

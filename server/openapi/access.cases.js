@@ -1,0 +1,1 @@
+export const accessCases = { 'GET /openapi.json': { public: true } };
