@@ -24,9 +24,9 @@ export function npmCommand(args, cwd = ROOT) {
 }
 
 /** Installs the lockfile's packages if any is missing. Import libraries only after this. */
-export async function ensureInstalled() {
+export async function ensureInstalled(flags = []) {
   if (isInstalled()) return;
   console.error('Installing packages. The first time takes a few minutes…');
   // `npm install -g <git URL>` and `npm pack --dry-run` hand their flags down to us.
-  await run(npmCommand(['ci', '--include=dev', '--global=false', '--dry-run=false']));
+  await run(npmCommand(['ci', '--include=dev', '--global=false', '--dry-run=false', ...flags]));
 }
