@@ -11,10 +11,7 @@ export function usePictureUri(imageKey, { thumb, enabled = true }) {
     enabled: enabled && Boolean(imageKey),
     staleTime: Infinity,
     retry: MAX_RETRIES,
-    // The file is usually local, so it loads offline; its address is only good for this launch.
-    networkMode: 'always',
-    refetchOnReconnect: true,
-    persister: undefined,
+    // A local address is only good until the app closes.
     meta: { persist: false },
   });
   return { uri: data ?? null, missing: !data && failureCount > 0 };

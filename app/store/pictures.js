@@ -1,12 +1,11 @@
 import { THUMB_SIDE } from '../../core/pictures.js';
+import { thumbNameOf } from '../data/pictureSweep.js';
 import { imageCopies, imageFiles } from '../device/imageFiles';
 import { toJpeg } from '../device/jpeg';
 import { api } from './api';
 
 const THUMB_FORMAT = { longSide: THUMB_SIDE, quality: 0.75 };
 const DOWNLOAD_TIMEOUT_MS = 60_000;
-
-export const thumbNameOf = (key) => `${key}.thumb`;
 
 async function download(key, params) {
   const options = { params, responseType: 'arraybuffer', timeout: DOWNLOAD_TIMEOUT_MS };

@@ -1,8 +1,8 @@
-import Feather from '@expo/vector-icons/Feather';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { usePictureUri } from '../../hooks/usePictureUri';
 import { t } from '../../utils/i18n';
+import { Icon } from '../ui/Icon';
 
 /** A picture by its key. Without a `label` it is decoration, and screen readers skip it. */
 export function StoredImage({ imageKey, thumb = false, label, fit = 'cover', style }) {
@@ -31,7 +31,7 @@ export function StoredImage({ imageKey, thumb = false, label, fit = 'cover', sty
           style={StyleSheet.absoluteFill}
         />
       )}
-      {missing && <Feather name="cloud-off" size={20} color="gray" />}
+      {missing && <Icon name="cloud-off" tone="control" />}
     </View>
   );
 }

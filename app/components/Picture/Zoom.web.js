@@ -1,0 +1,2 @@
+// A browser has its own pinch zoom.
+export { Fragment as Zoom } from 'react';
