@@ -9,6 +9,5 @@ export async function printPage(html) {
     frame.onload = resolve;
     document.body.append(frame);
   });
-  await Promise.all([...frame.contentDocument.fonts].map((font) => font.load()));
   frame.contentWindow.print();
 }

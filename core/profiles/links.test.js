@@ -11,7 +11,9 @@ const read = (text) => readProfileLink(text, [HOME, null]);
 test('a link reads back as its slug', () => {
   const slugs = fc.stringMatching(SLUG_PATTERN);
   fc.assert(
-    fc.property(slugs, (shareSlug) => assert.deepEqual(read(profileLink(HOME, shareSlug)), { shareSlug })),
+    fc.property(slugs, (shareSlug) =>
+      assert.deepEqual(read(profileLink(HOME, shareSlug)), { shareSlug })
+    ),
     SEEDED
   );
 });
@@ -46,7 +48,10 @@ test("another site's link is foreign, however much it looks like ours", () => {
 });
 
 test('any text gives a well-formed slug or a bounded foreign text', () => {
-  const pieces = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom(HOME, '/u/', SLUG, ' ', '?'));
+  const pieces = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom(HOME, '/u/', SLUG, ' ', '?')
+  );
   fc.assert(
     fc.property(fc.array(pieces), (parts) => {
       const { shareSlug, foreign } = read(parts.join(''));

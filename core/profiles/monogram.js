@@ -1,4 +1,4 @@
-const TINTS = ['blue', 'coral', 'accent'];
+const TINTS = ['blue', 'coral', 'mint'];
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 /** What stands in for a missing picture: a name's first letter, on a gradient that `seed` fixes. */

@@ -8,6 +8,7 @@ import { HANDLE_PATTERN, HTTPS_LINK_PATTERN, MAX_SOCIAL_LINK_LENGTH, NETWORKS } 
 const say = defineMessages('profiles', {
   usernameLength: 'A username has 3 to 20 characters.',
   usernameCharacters: 'A username has only the letters a to z, digits and underscores.',
+  usernameTaken: '@{{username}} is taken. Try another username.',
   social: 'A social is a network with a handle, or an https link.',
   tooManySocials: 'A profile holds up to {{max}} socials.',
   tooManyShowcased: 'A profile shows up to {{max}} projects.',
@@ -86,3 +87,4 @@ export const publicProfileSchema = personSchema.extend({
 });
 
 export const usernameCheckSchema = z.object({ free: z.boolean() });
+export const usernameTakenMessage = (username) => say('usernameTaken', { username });

@@ -10,7 +10,8 @@ const say = defineMessages('socials', {
 
 export const MAX_SOCIAL_LINK_LENGTH = 200;
 export const HANDLE_PATTERN = /^[\w.-]{1,60}$/;
-export const HTTPS_LINK_PATTERN = /^https:\/\/[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)+(?::\d+)?(?:[/?#][^\s\p{C}]*)?$/u;
+export const HTTPS_LINK_PATTERN =
+  /^https:\/\/[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)+(?::\d+)?(?:[/?#][^\s\p{C}]*)?$/u;
 
 /** `page` is what comes before the handle in a profile's address; `aliases` are older forms. */
 export const NETWORKS = {
@@ -27,13 +28,15 @@ export const NETWORKS = {
 };
 export const WEBSITE = 'website';
 
+export const networkName = (network) => NETWORKS[network]?.name ?? say('websiteName');
+
 const PAGES = Object.entries(NETWORKS).flatMap(([network, { page, aliases = [] }]) =>
   [page, ...aliases].map((start) => ({ network, start }))
 );
 const SCHEME_AND_SUBDOMAIN = /^(?:https?:\/\/)?(?:(?:www|m|mobile)\.)?/i;
 const problem = (code, network) => ({
   code,
-  message: say(code, { network: NETWORKS[network]?.name }),
+  message: say(code, { network: networkName(network) }),
 });
 
 function readProfileAddress(address) {
@@ -69,7 +72,7 @@ export function readSocial(text, network) {
 
 /** What to show for a stored social, and where it leads. */
 export function describeSocial({ network, handle, url }) {
-  if (url) return { network: WEBSITE, name: say('websiteName'), label: shortLink(url), url };
+  if (url) return { network: WEBSITE, name: networkName(WEBSITE), label: shortLink(url), url };
   const { name, page } = NETWORKS[network];
   return { network, name, label: `@${handle}`, url: `https://${page}${handle}` };
 }

@@ -31,8 +31,14 @@ test('an address names its own network', () => {
 });
 
 test('an address that is not a plain profile is kept whole, as https', () => {
-  for (const address of ['moth.example', 'facebook.com/profile.php?id=12', 'youtube.com/channel/UC1']) {
-    assert.deepEqual(readSocial(`http://${address}`, WEBSITE), { social: { url: `https://${address}` } });
+  for (const address of [
+    'moth.example',
+    'facebook.com/profile.php?id=12',
+    'youtube.com/channel/UC1',
+  ]) {
+    assert.deepEqual(readSocial(`http://${address}`, WEBSITE), {
+      social: { url: `https://${address}` },
+    });
   }
 });
 
@@ -45,7 +51,10 @@ test('what cannot be a social gets its cause', () => {
 });
 
 test('whatever is read is accepted by the server, and leads to an https address', () => {
-  const pieces = fc.oneof(fc.string({ maxLength: 4 }), fc.constantFrom('@', '/', 'x.com/', 'a.b', '月'));
+  const pieces = fc.oneof(
+    fc.string({ maxLength: 4 }),
+    fc.constantFrom('@', '/', 'x.com/', 'a.b', '月')
+  );
   const networks = fc.constantFrom(WEBSITE, ...Object.keys(NETWORKS));
   fc.assert(
     fc.property(fc.array(pieces, { maxLength: 4 }), networks, (parts, network) => {

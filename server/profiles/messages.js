@@ -2,9 +2,7 @@ import { defineMessages } from '../../core/messages.js';
 
 export const say = defineMessages('profileLinks', {
   product: 'Cosplay Project Planner',
-  usernameTaken: '@{{username}} is taken. Try another username.',
-  avatarMissing: 'That picture has not been uploaded. Choose it again.',
-  showcaseNotOwned: 'Only your own projects can be shown, once they have synced.',
+  showcaseNotOwned: 'Only your own projects can be shown.',
   linkNotFound: 'This link does not lead to a profile. Ask its owner for their current QR code.',
   title: '{{displayName}} (@{{username}})',
   invitation: 'See their builds and add them as a friend.',

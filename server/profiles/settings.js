@@ -11,7 +11,10 @@ const fingerprint = z
   .transform((hex) => hex.match(/../g).join(':'));
 
 const SETTINGS = {
-  APPLE_TEAM_ID: z.string().regex(/^[A-Z0-9]{10}$/, 'must be 10 capitals and digits').optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be 10 capitals and digits')
+    .optional(),
   IOS_BUNDLE_ID: appId.default(DEFAULT_APP_ID),
   ANDROID_PACKAGE: appId.default(DEFAULT_APP_ID),
   ANDROID_CERT_SHA256: z

@@ -4,6 +4,7 @@ import Mustache from 'mustache';
 import { profileLink, profilePath } from '../../../core/profiles/links.js';
 import { monogramOfBuild, monogramOfPerson } from '../../../core/profiles/monogram.js';
 import { describeSocial } from '../../../core/profiles/socials.js';
+import { mascotSvg } from '../../../core/theme/mascot.js';
 import { say } from '../messages.js';
 import { PREVIEW_SIZE } from '../preview/picture.js';
 import { style } from './style.js';
@@ -17,7 +18,12 @@ const [layout, profileContent, goneContent] = ['layout', 'profile', 'gone'].map(
 const words = new Proxy({}, { get: (_, key) => say(key) });
 
 const render = (content, view) =>
-  Mustache.render(layout, { ...view, style, words }, { content }, { escape });
+  Mustache.render(
+    layout,
+    { ...view, style, words, mascot: mascotSvg('happy') },
+    { content },
+    { escape }
+  );
 
 export const renderGonePage = () => render(goneContent, { title: say('goneTitle') });
 

@@ -24,7 +24,9 @@ async function loadFonts() {
 async function setText(text, { size, weight, colour, width }) {
   const markup = `<span foreground="${colour}">${escape(text)}</span>`;
   const font = `${FAMILIES}, ${weight} ${size}`;
-  const { data, info } = await sharp({ text: { text: markup, font, width, wrap: 'word-char', rgba: true } })
+  const { data, info } = await sharp({
+    text: { text: markup, font, width, wrap: 'word-char', rgba: true },
+  })
     .raw()
     .toBuffer({ resolveWithObject: true });
   return { input: data, raw: { width: info.width, height: info.height, channels: info.channels } };
@@ -42,7 +44,12 @@ export async function letter(text, { sizes, width, height, ...style }) {
     layer = await setText(text, { ...style, size, width });
     if (layer.raw.height <= height && layer.raw.width <= width) return layer;
   }
-  const kept = { width: Math.min(width, layer.raw.width), height: Math.min(height, layer.raw.height) };
-  const input = await sharp(layer.input, { raw: layer.raw }).extract({ left: 0, top: 0, ...kept }).toBuffer();
+  const kept = {
+    width: Math.min(width, layer.raw.width),
+    height: Math.min(height, layer.raw.height),
+  };
+  const input = await sharp(layer.input, { raw: layer.raw })
+    .extract({ left: 0, top: 0, ...kept })
+    .toBuffer();
   return { input, raw: { ...layer.raw, ...kept } };
 }

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useAccountGate } from '../../hooks/useAccountGate';
+import { useShareLink } from '../../hooks/useShareLink';
+import { useShowcase } from '../../hooks/useShowcase';
+import { t } from '../../utils/i18n';
+import { Button } from '../ui/Button';
+import { Mascot } from '../ui/Mascot';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { ProfileView } from './ProfileView';
+import { StitchedCard } from './StitchedCard';
+
+function SharingButtons() {
+  const { navigate } = useNavigation();
+  const withAccount = useAccountGate();
+  const link = useShareLink();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        icon="maximize"
+        title={t('profile.code.title')}
+        className="grow"
+        onPress={() => navigate('MyCode')}
+      />
+      <Button
+        kind="outline"
+        icon="share-2"
+        title={t('profile.code.share')}
+        className="grow"
+        onPress={() => withAccount(link.share)}
+      />
+    </View>
+  );
+}
+
+export function OwnProfile({ user }) {
+  const { navigate } = useNavigation();
+  const showcase = useShowcase(user.showcaseProjectIds);
+  const isBare = !user.avatarKey && user.socials.length === 0;
+  const finish = { title: t('profile.finish.action'), onPress: () => navigate('ProfileEdit') };
+  return (
+    <ProfileView profile={{ ...user, showcase }}>
+      <SharingButtons />
+      {isBare && <Notice icon="tag" text={t('profile.finish.text')} action={finish} />}
+    </ProfileView>
+  );
+}
+
+export function GuestProfile() {
+  const withAccount = useAccountGate();
+  return (
+    <View className="gap-3">
+      <StitchedCard className="gap-2 rounded-panel px-7 py-8">
+        <View className="rounded-panel bg-paper p-3">
+          <Mascot size={76} />
+        </View>
+        <Text role="heading" aria-level={2} variant="title" tone="on-accent">
+          {t('profile.guest.name')}
+        </Text>
+        <Text tone="on-accent" className="text-center">
+          {t('profile.guest.text')}
+        </Text>
+        <Button
+          kind="outline"
+          title={t('profile.guest.action')}
+          className="mt-2 self-stretch"
+          onPress={() => withAccount()}
+        />
+      </StitchedCard>
+      <SharingButtons />
+    </View>
+  );
+}
