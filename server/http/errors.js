@@ -14,10 +14,10 @@ const say = defineMessages('http', {
 const refusal = (status, code, cause) => new Refusal(status, code, say(code), { cause });
 
 const CODE_BY_STATUS = { 404: 'not_found', 413: 'too_large', 415: 'unsupported_type' };
-// 53100 is PostgreSQL's disk_full. Its classes 08, 53 and 57 are connection, resource and shutdown.
+// PostgreSQL: 53100 is a full disk; classes 08, 40, 53, 57 are connection, deadlock, limits, shutdown.
 const DISK_FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|53100)$/;
 const DATABASE_AWAY_CODE =
-  /^(E(CONN|HOST|NET|PIPE|TIMEDOUT|NOTFOUND|AI_)|SQLITE_(BUSY|IOERR)|08|53|57)/;
+  /^(E(CONN|HOST|NET|PIPE|TIMEDOUT|NOTFOUND|AI_)|SQLITE_(BUSY|IOERR)|08|40|53|57)/;
 // pg gives these no code.
 const DATABASE_AWAY_MESSAGE =
   /^(Connection terminated|timeout exceeded|Query read timeout)|not queryable/;

@@ -2,25 +2,14 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { defineMessages } from '../../core/messages.js';
 import { Refusal } from '../Refusal.js';
+import { limitInput } from './inputLimits.js';
 
-const MAX_DEPTH = 16;
 // For each IP address. A whole convention hall can be behind one address.
 const REQUESTS_PER_MINUTE = 60_000;
 
 const say = defineMessages('protect', {
-  tooDeep: `This request is nested more than ${MAX_DEPTH} levels deep.`,
-  nul: 'Text cannot contain a NUL character.',
   rateLimited: 'Too many tries. Wait {{after}}, then try again.',
 });
-
-function checkStorable(value, depth = 0) {
-  if (typeof value === 'string') {
-    if (value.includes('\0')) throw new Refusal(400, 'invalid', say('nul'));
-  } else if (value && typeof value === 'object' && !Buffer.isBuffer(value)) {
-    if (depth > MAX_DEPTH) throw new Refusal(400, 'invalid', say('tooDeep'));
-    for (const inner of Object.values(value)) checkStorable(inner, depth + 1);
-  }
-}
 
 function helmetOptions({ publicUrl }) {
   const isHttps = Boolean(publicUrl?.startsWith('https:'));
@@ -56,7 +45,5 @@ export async function protect(app) {
     errorResponseBuilder: (request, { after }) =>
       new Refusal(429, 'rate_limited', say('rateLimited', { after })),
   });
-  app.addHook('preValidation', async ({ body, query, params }) =>
-    checkStorable([body, query, params])
-  );
+  limitInput(app);
 }

@@ -2,11 +2,20 @@ import { isBlocked } from '../friends/queries.js';
 import { findImage } from './images.js';
 
 export const ownedProjectIds = (db, userId) =>
-  db.selectFrom('user').select('id').where('id', '=', userId);
+  db.selectFrom('record').select('id').where('ownerId', '=', userId).where('kind', '=', 'project');
 
-/** A filter for the uses that are in this user's projects. */
+const sharedProjectIds = (db, userId) =>
+  db.selectFrom('projectMember').select('projectId').where('userId', '=', userId);
+
+/** A filter for the uses that are in projects which this user owns or works on. */
 export const isInScope = (userId) => (eb) =>
-  eb('holderKind', 'in', ['project', 'task']).and('scopeId', 'in', ownedProjectIds(eb, userId));
+  eb('holderKind', 'in', ['project', 'task']).and(
+    eb('scopeId', 'in', ownedProjectIds(eb, userId)).or(
+      'scopeId',
+      'in',
+      sharedProjectIds(eb, userId)
+    )
+  );
 
 const activeUsesOf = (db, key) =>
   db.selectFrom('imageUse').select('holderId').where('key', '=', key).where('active', '=', 1);

@@ -1,4 +1,5 @@
 import { lockUser } from '../me/users.js';
+import { sendNotice } from '../sync/notices.js';
 
 export const findImage = (db, key) =>
   db.selectFrom('image').selectAll().where('key', '=', key).executeTakeFirst();
@@ -19,12 +20,15 @@ export async function reserveKeys(trx, keys, uploaderId, now) {
     .execute();
 }
 
-export const addToStorageUsed = (trx, userId, bytes) =>
-  trx
+export async function addToStorageUsed(trx, userId, bytes) {
+  if (bytes === 0) return;
+  await trx
     .updateTable('user')
     .set((eb) => ({ storageUsedBytes: eb('storageUsedBytes', '+', bytes) }))
     .where('id', '=', userId)
     .execute();
+  await sendNotice(trx, [userId], { type: 'stale', topics: ['me'] });
+}
 
 /** Deletes the images that match, and leaves their files to the sweep. Returns what it deleted. */
 export async function discardImages(trx, filter, now) {

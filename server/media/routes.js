@@ -20,7 +20,7 @@ export default async function mediaRoutes(app) {
       bodyLimit: MAX_UPLOAD_BYTES,
       preParsing: uploadQueue(),
       decompress: false,
-      config: { rateLimit: { max: 600, keyGenerator: (request) => request.user.id } },
+      config: { rateLimit: { max: 3000, keyGenerator: (request) => request.user.id } },
       schema: {
         summary: 'Upload an image: the body is the bytes of a JPEG, PNG or WebP file',
         querystring: z.object({ key: imageKey.optional() }),

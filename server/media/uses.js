@@ -1,4 +1,5 @@
 import { imageKeysOf } from '../../core/records/kinds.js';
+import { lockOwners } from '../sync/records.js';
 import { isInScope, ownedProjectIds } from './access.js';
 import {
   addToStorageUsed,
@@ -147,6 +148,8 @@ export async function keepAvatar(trx, userId, key, now) {
 
 /** Discards all that a user uploaded, and frees what others had attached to the user's projects. */
 export async function forgetAccount(trx, userId, now) {
+  // In the order that a push takes them, so that the two cannot deadlock.
+  await lockOwners(trx, [userId]);
   await lockUploaders(trx, [userId]);
   await discardImages(trx, (eb) => eb('uploaderId', '=', userId), now);
   const others = await activeUses(trx)

@@ -39,3 +39,10 @@ export async function freshStorage() {
     },
   };
 }
+
+/** The same, with SQLite in a file, for data that must outlive a server. */
+export async function lastingStorage() {
+  const storage = await freshStorage();
+  if (!TEST_DATABASE_URL) storage.env.DATABASE_URL = '';
+  return storage;
+}
