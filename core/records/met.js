@@ -1,7 +1,17 @@
 import { z } from 'zod';
+import { publicProfileSchema } from '../profiles/schemas.js';
 import { id, instant, optional, text } from './fields.js';
 
 export const MAX_MET_NOTE = 280;
+
+const { avatarKey, avatarPath } = publicProfileSchema.shape;
+const metPersonSchema = z.object({
+  id,
+  username: text(20),
+  displayName: text(200),
+  avatarKey: avatarKey.default(null),
+  avatarPath: optional(avatarPath.unwrap().max(200)),
+});
 
 // A scan is kept before anything is known but the link. The name is copied in once it has been
 // looked up, so that the person can still be found after they reset their link.
@@ -10,7 +20,7 @@ export const metSchema = z.object({
   shareSlug: z.string().regex(/^[\w-]{1,64}$/),
   metAt: instant,
   note: text(MAX_MET_NOTE).default(''),
-  person: optional(z.object({ id, username: text(20), displayName: text(200) })),
+  person: optional(metPersonSchema),
   linkGone: z.boolean().default(false),
   requestWaiting: z.boolean().default(false),
   createdAt: optional(instant),
