@@ -106,5 +106,9 @@ function chooseCost(sums, text, options) {
 export function findCost(line, options) {
   const text = withPlainDigits(line);
   const prices = findPrices(text, options);
-  return prices.length ? chooseCost(groupSums(prices, text), text, options) : null;
+  if (prices.length === 0) return null;
+  return {
+    ...chooseCost(groupSums(prices, text), text, options),
+    isMarked: /[^\d.,' +-]/.test(prices[0].figure),
+  };
 }

@@ -39,7 +39,7 @@ const PER = RegExp(`^ ?(?:(?:/ ?|per |an? |pro )(${UNIT})|(each|ea|apiece))\\.?(
 
 // With no currency beside it, a number is a price only where nothing else makes sense.
 const BARE_END = `(${NUMBER}(?: ?[-+] ?${NUMBER})*)(?= *(?:\\([^()]*\\))? *$)`;
-const AFTER_SEPARATOR = RegExp(`(?<=(?:: |:(?<!\\d:)|[=\\t]| -|\\.\\.|…) {0,3}~?)${BARE_END}`);
+const AFTER_SEPARATOR = RegExp(`(?<=(?:[:,] |:(?<!\\d:)|[=\\t]| -|\\.\\.|…) {0,3}~?)${BARE_END}`);
 const WITH_CENTS = /(?<=^|[\s(~×*@]|\d ?x)(\d[\d.,]*[.,]\d\d)(?=\)?\s*$| ?[x×*] ?\d+$| - )/;
 const LAST_WORD = RegExp(`(?<= )${BARE_END}`);
 const NOT_A_PRICE =

@@ -34,5 +34,6 @@ export function stripMarkup(line) {
   const unbulleted = plain.replace(BULLET, '');
   const ticked = TICKED.test(unbulleted) || STRUCK.test(unbulleted);
   const text = unbulleted.replace(TICKED, '').replace(UNTICKED, '').replace(STRUCK, '$1');
-  return { text: withoutEmphasis(text), link: linked.link, ticked, isItem: text !== plain };
+  const hasBox = text !== unbulleted;
+  return { text: withoutEmphasis(text), link: linked.link, ticked, hasBox, isItem: text !== plain };
 }

@@ -45,7 +45,8 @@ function readFigure(text, { currency, decimalMark }) {
   const inCents = Object.hasOwn(CENTS, after) && CENTS[after].includes(currency);
   const marks = [before.trim(), inCents ? '' : after.trim()].filter(Boolean).map(currenciesOfMark);
   if (marks.some((codes) => codes.length === 0)) return { code: 'not_an_amount' };
-  if (marks.some((codes) => !codes.includes(currency))) return { code: 'other_currency' };
+  const foreign = marks.find((codes) => !codes.includes(currency));
+  if (foreign) return { code: 'other_currency', currency: foreign[0] };
 
   // Three decimals may be thousands in another country's spelling, so their zeros count.
   const fraction =
@@ -97,8 +98,12 @@ export function readAmount(typed, options) {
   const text = String(typed ?? '').trim();
   if (!text) return { amount: null };
 
-  const { mils, code } = readMils(text, { currency, decimalMark, digits });
+  const { mils, code, ...found } = readMils(text, { currency, decimalMark, digits });
   if (!code) return { amount: toAmount(mils, currency) };
   const example = digits === 0 ? '1500' : `12${decimalMark}50`;
-  return { code, message: say(code, { text: text.slice(0, 40), currency, digits, example }) };
+  return {
+    code,
+    message: say(code, { text: text.slice(0, 40), currency, digits, example }),
+    ...found,
+  };
 }

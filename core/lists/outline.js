@@ -1,0 +1,83 @@
+import { toMils } from '../money/mils.js';
+import { isMarkedHeading, isShouted, kindOfLabel, namesAPlan } from './lineKinds.js';
+
+// What a line is, judged by its own words and by the lines around it.
+
+const isTaskLike = (entry) => Boolean(entry) && !entry.label;
+const hasOwnFacts = (entry) => entry.isPriced || entry.hasBox || entry.task.link;
+
+function isProse({ text, isItem, isPriced }) {
+  const words = text.split(' ').length;
+  if (isItem || words < 4) return false;
+  if (isPriced)
+    return (
+      words >= 10 &&
+      /^(?:i|we|all in|in total|overall)\b.*\btotal|^(?:all in|in total|overall)\b/i.test(text)
+    );
+  return (
+    words >= 16 || /^(?:hi|hey|hello|here|thanks|thank you|hope|this is|i|i'm|i’m)\b/i.test(text)
+  );
+}
+
+/** The lines that hang under this one: indented further, or bulleted when it is not. */
+function childrenOf(entries, index) {
+  const parent = entries[index];
+  const children = [];
+  for (let at = index + 1; isTaskLike(entries[at]); at += 1) {
+    const { indent, isItem, isMarked } = entries[at];
+    const hangs = parent.isMarked || indent > parent.indent || (isItem && !parent.isItem);
+    if (!hangs || isMarked) break;
+    children.push(entries[at]);
+  }
+  return children;
+}
+
+// "Wig: $24" above its parts is their subtotal, and must not be counted twice.
+function isPricedHeading(entry, children) {
+  const sum = children.reduce((mils, { task }) => mils + toMils(task.cost), 0);
+  return sum > 0 && (entry.isMarked || sum === toMils(entry.task.cost));
+}
+
+function isHeading(entries, index, style) {
+  const [entry, next] = [entries[index], entries[index + 1]];
+  if (entry.isPriced) return isPricedHeading(entry, childrenOf(entries, index));
+  if (entry.isMarked || /[:：]$/.test(entry.text)) return !entry.hasBox;
+  if (!isTaskLike(next) || hasOwnFacts(entry)) return false;
+  if (next.indent > entry.indent) return true;
+  if (entry.isItem) return false;
+  if (next.isItem) return entry.opensBlock || !style.mixesBullets;
+  if (isShouted(entry.text) && !isShouted(next.task.title)) return true;
+  if (index === 0 && (namesAPlan(entry.text) || (next.opensBlock && style.priced))) return true;
+  return style.titledBlocks && entry.opensBlock && !next.opensBlock;
+}
+
+function styleOf(entries) {
+  const openers = entries.filter((entry, at) => entry.opensBlock && entries[at + 1]?.isPriced);
+  const titled = openers.filter((entry) => !entry.isPriced);
+  const plain = (entry) => entry && !entry.isItem && !entry.label && !entry.isMarked;
+  return {
+    priced: entries.filter((entry) => entry.isPriced).length * 2 >= entries.length,
+    titledBlocks: titled.length >= 2 && titled.length * 2 > openers.length,
+    mixesBullets: entries.some((entry, at) => at > 1 && plain(entry) && plain(entries[at - 1])),
+  };
+}
+
+function labelOf({ task, text, isPriced, hasBox }) {
+  if (hasBox) return null;
+  if (isPriced) return task.title ? kindOfLabel(task.title) : 'total';
+  // "Time: 40 hours" and "Total: unknown" speak about the plan too.
+  const [lead, rest] = text.split(/:| - /);
+  return rest?.trim() && kindOfLabel(lead) ? 'aside' : null;
+}
+
+/** Sets `kind` on each entry. */
+export function markKinds(entries) {
+  for (const entry of entries) {
+    entry.label = labelOf(entry) ?? (isProse(entry) ? 'aside' : null);
+    entry.isMarked = entry.underlined || isMarkedHeading(entry.source);
+  }
+  const style = styleOf(entries);
+  entries.forEach((entry, index) => {
+    entry.kind = entry.label ?? (isHeading(entries, index, style) ? 'heading' : 'task');
+  });
+}
