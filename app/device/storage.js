@@ -21,6 +21,11 @@ export const storage = {
     return [];
   },
 
+  async shelves() {
+    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('stash/'));
+    return [...new Set(keys.map((key) => key.split('/')[1]))];
+  },
+
   watch: () => () => {},
 };
 

@@ -51,6 +51,11 @@ export const storage = {
     return clashes;
   },
 
+  async shelves() {
+    const keys = await (await database()).getAllKeys(RECORDS);
+    return [...new Set(keys.map((key) => key.split('/', 1)[0]))];
+  },
+
   watch(shelf, onWritten) {
     const listener = ({ data }) => data.shelf === shelf && onWritten(data.keys);
     otherTabs.addEventListener('message', listener);

@@ -1,6 +1,7 @@
 import { RECORD_SCHEMAS } from '../../../core/records/kinds.js';
 import { stampAfter } from '../../../core/sync/versions.js';
 import { keyOf } from './format.js';
+import { queueUploads } from './images.js';
 
 export const versionOf = ({ record, deleted }) => ({ record, deleted });
 
@@ -41,6 +42,7 @@ export function applyEdits(shelf, edits, ownerId) {
     const { kind, record } = entry;
     const key = keyOf(kind, record.id);
     const before = shelf.get(key) ?? { record, deleted: true };
+    queueUploads(shelf, entry, before);
     shelf.set(key, entry);
     const restored = { ...before.record, updatedAt: record.updatedAt };
     return { kind, record: restored, deleted: before.deleted };

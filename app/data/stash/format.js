@@ -6,6 +6,7 @@ const FORMAT_VERSION = 1;
 
 export const STATE_KEY = 'state';
 export const NOTE = 'note';
+export const UPLOAD = 'upload';
 export const keyOf = (kind, id) => `${kind}/${id}`;
 export const kindOfKey = (key) => key.split('/', 1)[0];
 
@@ -22,18 +23,25 @@ function entrySchema(kind) {
 const noteFields = { id: z.string(), at: z.string(), message: z.string().optional() };
 const noteSchema = z.union([
   z.object({ ...noteFields, reason: z.literal('damaged'), text: z.string() }),
-  z.object({ ...noteFields, reason: z.literal('image'), imageKey: z.string(), status: z.int() }),
   ...KINDS.map((kind) =>
     z.object({
       ...noteFields,
       reason: z.enum(['replaced', 'refused', 'archived']),
-      status: z.int().optional(),
+      code: z.string().optional(),
       kind: z.literal(kind),
       record: RECORD_SCHEMAS[kind],
       deleted: z.boolean(),
     })
   ),
 ]);
+
+const uploadSchema = z.object({
+  id: z.string(),
+  imageKey: z.string(),
+  kind: z.enum(KINDS),
+  recordId: z.string(),
+  refusal: z.object({ status: z.int(), message: z.string() }).optional(),
+});
 
 const stateSchema = z.object({
   deviceId: z.string().optional(),
@@ -45,7 +53,7 @@ const SCHEMAS = new Map([
   ...KINDS.map((kind) => [kind, entrySchema(kind)]),
   [NOTE, noteSchema],
   [STATE_KEY, stateSchema],
-  ['image', z.object({ key: z.string(), uploaded: z.boolean() })],
+  [UPLOAD, uploadSchema],
 ]);
 
 export const encode = (value) => JSON.stringify({ v: FORMAT_VERSION, ...value });

@@ -15,7 +15,7 @@ export function createShelf({ storage, name, now, onChange }) {
   const unwritten = new Set();
   const views = createViews(values);
   let loaded = false;
-  let closed = false;
+  let lostRecords = false;
   let writing = Promise.resolve(true);
   let retryTimer;
 
@@ -34,11 +34,14 @@ export function createShelf({ storage, name, now, onChange }) {
   function setAsideDamaged(key, text) {
     addNote(shelf, { id: `damaged/${key}/${now().getTime()}`, reason: 'damaged', text });
     unwritten.add(key);
-    shelf.foundDamage = true;
+    // Pulling from the start brings back the server's copy.
+    lostRecords = true;
   }
 
   // Two tabs wrote one record, neither having seen the other's version.
   function settleClash(mine, theirs) {
+    // The other tab signed out and took the records with it, so this cursor no longer holds.
+    if (mine?.cursor && !theirs?.cursor) return theirs;
     if (!mine?.record || !theirs?.record) return theirs?.unsent ? theirs : mine;
     if (sameVersion(mine, theirs)) return mine;
     if (!mine.unsent !== !theirs.unsent) return mine.unsent ? mine : theirs;
@@ -55,6 +58,8 @@ export function createShelf({ storage, name, now, onChange }) {
       if (text !== undefined && !stored) setAsideDamaged(key, text);
       else hold(key, unwritten.has(key) ? settleClash(values.get(key), stored) : stored);
     }
+    if (lostRecords) shelf.setState({ cursor: undefined });
+    lostRecords = false;
   }
 
   function toChange(key) {
@@ -78,10 +83,12 @@ export function createShelf({ storage, name, now, onChange }) {
     const changes = [...unwritten].map(toChange);
     unwritten.clear();
     try {
-      // The cursor goes last, so that it is never ahead of the records after a crash.
+      // A cursor is stored after its records and removed before them, so a crash leaves no gap.
       const state = changes.filter(({ key }) => key === STATE_KEY);
-      if (await store(changes.filter(({ key }) => key !== STATE_KEY))) await store(state);
-      else state.forEach(({ key }) => unwritten.add(key));
+      const others = changes.filter(({ key }) => key !== STATE_KEY);
+      const [first, second] = shelf.state().cursor ? [others, state] : [state, others];
+      if (await store(first)) await store(second);
+      else second.forEach(({ key }) => unwritten.add(key));
     } catch (error) {
       changes.forEach(({ key }) => unwritten.add(key));
       throw error;
@@ -106,7 +113,7 @@ export function createShelf({ storage, name, now, onChange }) {
       report(null);
     } catch {
       report(loaded ? 'write' : 'read');
-      if (!closed) retryTimer = setTimeout(flush, RETRY_MS);
+      retryTimer = setTimeout(flush, RETRY_MS);
     }
     return !shelf.failure;
   }
@@ -114,7 +121,7 @@ export function createShelf({ storage, name, now, onChange }) {
   /** Resolves to whether everything in memory is now in storage. It never rejects. */
   const flush = () => (writing = writing.then(catchUp));
 
-  const stopWatching = storage.watch(name, (keys) => {
+  storage.watch(name, (keys) => {
     writing = writing.then(async () => {
       try {
         adopt(await storage.read(name, keys));
@@ -129,10 +136,8 @@ export function createShelf({ storage, name, now, onChange }) {
   const shelf = {
     /** 'read' or 'write' while storage is failing. */
     failure: null,
-    foundDamage: false,
     views,
     get: (key) => values.get(key),
-    keys: () => [...values.keys()],
     set,
     flush,
     commit() {
@@ -143,11 +148,7 @@ export function createShelf({ storage, name, now, onChange }) {
     setState: (changes) => set(STATE_KEY, { ...shelf.state(), ...changes }),
     /** The device's time, corrected by the server's clock. */
     now: () => new Date(now().getTime() + (shelf.state().clockOffset ?? 0)),
-    close() {
-      closed = true;
-      stopWatching();
-      return flush();
-    },
+    clear: () => [...values.keys()].forEach((key) => set(key, undefined)),
   };
   return shelf;
 }

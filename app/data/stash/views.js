@@ -37,7 +37,6 @@ export function createViews(values) {
   const byKind = createGroups();
   const byProject = createGroups();
   const unsent = new Map();
-  const watchers = new Set();
 
   const hasProject = (projectId) => isLive(values.get(keyOf('project', projectId)));
   const shownTasks = (entries) => liveRecords(entries).filter((task) => hasProject(task.projectId));
@@ -53,7 +52,6 @@ export function createViews(values) {
       if (left) byProject.put(before.record.projectId, key, undefined);
       if (after) byProject.put(after.record.projectId, key, after);
     }
-    for (const watcher of watchers) watcher(key, after);
   }
 
   return {
@@ -68,10 +66,6 @@ export function createViews(values) {
       const entry = values.get(keyOf(kind, id));
       if (!isLive(entry)) return undefined;
       return kind !== 'task' || hasProject(entry.record.projectId) ? entry.record : undefined;
-    },
-    watch(watcher) {
-      watchers.add(watcher);
-      return () => watchers.delete(watcher);
     },
   };
 }

@@ -22,6 +22,7 @@ export function createMemoryStorage(saved = {}) {
       }
       return [];
     },
+    shelves: async () => [...shelves.keys()],
     watch: () => () => {},
   };
   return storage;

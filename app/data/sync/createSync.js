@@ -1,0 +1,130 @@
+import { createJob } from './job.js';
+import { createPuller } from './puller.js';
+import { pushAll } from './pusher.js';
+import { uploadAll, waitingUploads } from './uploader.js';
+
+// Shorter than the idle limit of most proxies.
+const WAIT_SECONDS = 25;
+
+const nothing = () => {};
+
+/**
+ * Keeps the account that the stash has open in step with the server. `syncNow` does one round;
+ * `start` keeps going until `stop`, after which the engine never touches the stash again.
+ */
+export function createSync({ stash, http, imageFiles, newId, onNotice = nothing, onStatus = nothing }) {
+  const shelf = stash.shelf();
+  const deviceId = shelf.state().deviceId ?? newId();
+  const puller = createPuller({ shelf, ownerId: stash.ownerId(), http, deviceId, onNotice });
+  const lifetime = new AbortController();
+  const context = { shelf, http, imageFiles, deviceId, signal: lifetime.signal };
+  let listening = new AbortController();
+  let isLive = false;
+  // Edits wait for a pull after any break, since it sets the clock and tells of a restore.
+  let inTouch = false;
+  let mostWaiting = 0;
+
+  function status() {
+    const waiting = shelf.views.unsent.size + waitingUploads(shelf).length;
+    mostWaiting = waiting === 0 ? 0 : Math.max(mostWaiting, waiting);
+    const error = listen.error ?? (waiting > 0 ? (push.error ?? upload.error) : null);
+    const quiet = waiting > 0 || !puller.isCaughtUp() ? 'waiting' : 'saved';
+    const trouble = error?.status === 0 ? 'offline' : 'failing';
+    return {
+      phase: error ? trouble : quiet,
+      problem: error?.status > 0 ? error.message : null,
+      caughtUp: puller.isCaughtUp(),
+      waiting,
+      total: mostWaiting,
+    };
+  }
+
+  const report = () => lifetime.signal.aborted || onStatus(status());
+
+  const job = (work) =>
+    createJob(
+      () =>
+        work().catch((error) => {
+          inTouch = false;
+          throw error;
+        }),
+      { shouldRetry: () => isLive, onSettled: report }
+    );
+
+  const catchUp = job(async () => {
+    await puller.pull(0, lifetime.signal);
+    inTouch = true;
+  });
+
+  const push = job(async () => {
+    if (!inTouch && !(await catchUp.run())) throw catchUp.error;
+    await pushAll(context);
+  });
+
+  const upload = job(() => uploadAll(context));
+
+  const listen = job(async () => {
+    if (!isLive) return;
+    listening = new AbortController();
+    const { signal } = listening;
+    const isBack = !inTouch;
+    try {
+      await puller.pull(isBack ? 0 : WAIT_SECONDS, signal);
+    } catch (error) {
+      if (signal.aborted) return;
+      throw error;
+    }
+    inTouch = true;
+    sendWaiting(Boolean(listen.error));
+    listen.run();
+  });
+
+  // A job that has failed is left to its backoff, unless the connection has just come back.
+  function sendWaiting(evenIfFailing) {
+    if (!isLive || !inTouch) return;
+    if (shelf.views.unsent.size > 0 && (evenIfFailing || !push.error)) push.run();
+    if (waitingUploads(shelf).length > 0 && (evenIfFailing || !upload.error)) upload.run();
+  }
+
+  const unsubscribe = stash.subscribe(() => {
+    sendWaiting(false);
+    report();
+  });
+
+  /** Drops the waiting request, whose connection may be dead, and tries everything again now. */
+  function reconnect() {
+    inTouch = false;
+    push.error = null;
+    upload.error = null;
+    listening.abort();
+    listen.run();
+  }
+
+  function pause() {
+    isLive = false;
+    listening.abort();
+    for (const each of [catchUp, push, upload, listen]) each.cancelRetry();
+  }
+
+  return {
+    status,
+    reconnect,
+    pause,
+    start() {
+      isLive = !lifetime.signal.aborted;
+      reconnect();
+    },
+    stop() {
+      pause();
+      lifetime.abort();
+      unsubscribe();
+    },
+    /** Resolves, once the result is stored, to whether the server was reached throughout. */
+    async syncNow() {
+      if (listen.error) reconnect();
+      const done = (await catchUp.run()) && (await push.run()) && (await upload.run());
+      await shelf.flush();
+      return done;
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import { inSendingOrder, MAX_EDITS } from '../../../core/sync/protocol.js';
+import { sameContent, sameVersion, stampAfter, stampOf } from '../../../core/sync/versions.js';
+import { versionOf } from '../stash/edits.js';
+import { keyOf } from '../stash/format.js';
+import { setAside } from '../stash/notes.js';
+import { isRefusal, readResults, readVersion, refusesItem } from './answers.js';
+import { encodeBody } from './encodeBody.js';
+import { laterOf } from './pulled.js';
+import { CLOCK_TOLERANCE_MS } from './puller.js';
+
+const TIMEOUT_MS = 60_000;
+
+// An edit made while the clock ran fast would beat everything until that time came.
+function withTrueStamp(shelf, entry, now) {
+  if (stampOf(entry) <= now.getTime() + CLOCK_TOLERANCE_MS) return entry;
+  const updatedAt = stampAfter(entry.unsent.baseUpdatedAt, now);
+  if (Date.parse(updatedAt) >= stampOf(entry)) return entry;
+  const corrected = { ...entry, record: { ...entry.record, updatedAt } };
+  shelf.set(keyOf(entry.kind, entry.record.id), corrected);
+  return corrected;
+}
+
+const toEdit = ({ kind, record, deleted, unsent }) => ({
+  kind,
+  record,
+  deleted: deleted || undefined,
+  baseUpdatedAt: unsent.baseUpdatedAt ?? undefined,
+  baseCursor: unsent.baseCursor,
+});
+
+function reportLoss(shelf, sent, onServer, { status, code, message }) {
+  const changedNothing = onServer ? sameContent(sent, onServer) : sent.deleted;
+  if (changedNothing || sent.kind === 'achievement') return;
+  setAside(shelf, sent, status === 409 ? { reason: 'replaced' } : { reason: 'refused', code, message });
+}
+
+function settle(shelf, sent, result) {
+  const { kind } = sent;
+  const key = keyOf(kind, sent.record.id);
+  const held = shelf.get(key);
+  if (!held?.unsent) return;
+
+  const accepted = result.status === 200;
+  const shown = (result.record && readVersion(kind, result)) || (accepted && versionOf(sent));
+  // On a tie the pulled copy is kept, since it has the fields that the server fills in.
+  const known = held.unsent.onServer;
+  const onServer = shown ? laterOf(shown, known ?? shown) : known;
+
+  if (held === sent || sameVersion(held, sent)) {
+    if (!accepted) reportLoss(shelf, sent, onServer, result);
+    shelf.set(key, onServer ? { kind, ...onServer } : undefined);
+  } else {
+    // It was edited again while this version was on its way, and stays in the queue.
+    const baseUpdatedAt = accepted ? sent.record.updatedAt : held.unsent.baseUpdatedAt;
+    shelf.set(key, { ...held, unsent: { ...held.unsent, baseUpdatedAt, onServer } });
+  }
+}
+
+/** Sends a shelf's unsent edits until none is left. */
+export async function pushAll({ shelf, http, deviceId, signal }) {
+  async function send(entries) {
+    const { body, headers } = encodeBody({ deviceId, edits: entries.map(toEdit) });
+    return readResults(await http.post('/sync', body, { headers, signal, timeout: TIMEOUT_MS }));
+  }
+
+  let size = MAX_EDITS;
+  while (shelf.views.unsent.size > 0) {
+    const now = shelf.now();
+    const entries = inSendingOrder(shelf.views.unsent.values())
+      .slice(0, size)
+      .map((entry) => withTrueStamp(shelf, entry, now));
+    let results;
+    try {
+      results = await send(entries);
+    } catch (error) {
+      if (!isRefusal(error) || ![400, 413].includes(error.status)) throw error;
+      // The whole request was refused: halve it until the edit at fault is alone.
+      size = Math.ceil(entries.length / 2);
+      if (entries.length > 1) continue;
+      results = [error];
+    }
+    if (signal.aborted) return;
+
+    const isFinal = (result) => result?.status === 200 || refusesItem(result?.status);
+    entries.forEach((entry, index) => isFinal(results[index]) && settle(shelf, entry, results[index]));
+    shelf.commit();
+    if (!entries.every((_, index) => isFinal(results[index]))) {
+      throw new Error('The server left some edits unanswered.');
+    }
+    size = Math.min(size * 2, MAX_EDITS);
+  }
+}
