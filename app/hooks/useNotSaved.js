@@ -1,16 +1,14 @@
-import { useMemo } from 'react';
-import { UPLOAD } from '../data/stash/format.js';
-import { uploadsOf } from '../data/stash/images.js';
-import { useStash } from './useStash';
+import { useEffect, useState } from 'react';
+import { listNotSaved } from '../data/sync/notSaved.js';
+import { stash } from '../store/stash';
 
-const refusedUploads = (stash) => uploadsOf(stash.shelf()).filter(({ refusal }) => refusal);
-
-/** Everything under "Not saved": refused images first, then the notes, newest first. */
-export function notSavedIn(stash) {
-  const images = refusedUploads(stash).map((upload) => ({ ...upload, reason: 'image' }));
-  const notes = [...stash.notes()].sort((one, other) => Date.parse(other.at) - Date.parse(one.at));
-  return [...images, ...notes];
+/** The list under "Not saved", read again on every change to the stash. */
+export function useNotSaved() {
+  const [items, setItems] = useState(() => listNotSaved(stash));
+  useEffect(() => {
+    const read = () => setItems(listNotSaved(stash));
+    read();
+    return stash.subscribe(read);
+  }, []);
+  return items;
 }
-
-export const useNotSavedCount = () =>
-  useStash((stash) => stash.notes().length + refusedUploads(stash).length);

@@ -53,9 +53,10 @@ export function createStash({ storage, now = () => new Date() }) {
     }
   }
 
-  function save(edits) {
+  /** With `keepStamps`, as for a backup, old records do not pass for new edits. */
+  function save(edits, { keepStamps = false } = {}) {
     const savedOn = shelf;
-    const reversals = applyEdits(shelf, edits, ownerId);
+    const reversals = applyEdits(shelf, edits, { ownerId, keepStamps });
     const written = shelf.commit();
     saved.tell();
     return { written, undo: () => savedOn === shelf && save(reversals) };
@@ -65,6 +66,8 @@ export function createStash({ storage, now = () => new Date() }) {
     get: (kind, id) => shelf.views.get(kind, id),
     list: (kind) => shelf.views.list(kind),
     tasksOf: (projectId) => shelf.views.tasksOf(projectId),
+    /** Tasks of deleted projects. They come back if their project does. */
+    hiddenTasks: () => shelf.views.hiddenTasks(),
     notes: () => shelf.views.all(NOTE),
     storageFailure: () => shelf.failure,
     ownerId: () => ownerId,

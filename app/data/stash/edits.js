@@ -1,3 +1,4 @@
+import { min } from 'date-fns/min';
 import { RECORD_SCHEMAS } from '../../../core/records/kinds.js';
 import { stampAfter } from '../../../core/sync/versions.js';
 import { keyOf } from './format.js';
@@ -5,15 +6,15 @@ import { queueUploads } from './images.js';
 
 export const versionOf = ({ record, deleted }) => ({ record, deleted });
 
-function unsentMark(current, record) {
+function unsentMark(current, madeOn) {
   if (!current) return { baseUpdatedAt: null, onServer: null };
   if (current.unsent) return current.unsent;
   // A form that stayed open during a pull was filled from an older version than the current one.
-  const baseUpdatedAt = record.updatedAt ?? current.record.updatedAt;
+  const baseUpdatedAt = madeOn ?? current.record.updatedAt;
   return { baseUpdatedAt, onServer: versionOf(current) };
 }
 
-function toEntry(shelf, { kind, record, deleted = false }, { ownerId, now, createdAt }) {
+function toEntry(shelf, { kind, record, deleted = false }, { ownerId, now, createdAt, keepStamps }) {
   const current = shelf.get(keyOf(kind, record.id));
   const known = current?.record;
   const checked = RECORD_SCHEMAS[kind].parse({
@@ -23,20 +24,20 @@ function toEntry(shelf, { kind, record, deleted = false }, { ownerId, now, creat
     collaboratorIds: known?.collaboratorIds,
     arrival: known?.arrival,
     createdAt: record.createdAt ?? known?.createdAt ?? createdAt,
-    updatedAt: stampAfter(known?.updatedAt, now),
+    updatedAt: stampAfter(known?.updatedAt, keepStamps ? min([record.updatedAt, now]) : now),
   });
-  const unsent = { ...unsentMark(current, record) };
+  const unsent = { ...unsentMark(current, keepStamps ? null : record.updatedAt) };
   // The server tells from this which of the project's task edits the deletion had not seen.
   if (deleted && kind === 'project') unsent.baseCursor = shelf.state().cursor;
   return { kind, record: checked, deleted, unsent };
 }
 
 /** Checks and stamps every edit, then queues them all. Returns the edits that would undo them. */
-export function applyEdits(shelf, edits, ownerId) {
+export function applyEdits(shelf, edits, options) {
   const now = shelf.now();
   const entries = edits.map((edit, index) => {
     const createdAt = new Date(now.getTime() + index).toISOString();
-    return toEntry(shelf, edit, { ownerId, now, createdAt });
+    return toEntry(shelf, edit, { ...options, now, createdAt });
   });
   const reversals = entries.map((entry) => {
     const { kind, record } = entry;

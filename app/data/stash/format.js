@@ -40,7 +40,7 @@ const uploadSchema = z.object({
   imageKey: z.string(),
   kind: z.enum(KINDS),
   recordId: z.string(),
-  refusal: z.object({ status: z.int(), message: z.string() }).optional(),
+  refusal: z.object({ code: z.string(), message: z.string() }).optional(),
 });
 
 const stateSchema = z.object({

@@ -2,7 +2,7 @@ import { keyOf, NOTE } from './format.js';
 
 /** Lists something under "Not saved". A note with the same id is the same note. */
 export function addNote(shelf, note) {
-  shelf.set(keyOf(NOTE, note.id), { ...note, at: shelf.now().toISOString() });
+  shelf.set(keyOf(NOTE, note.id), { at: shelf.now().toISOString(), ...note });
 }
 
 export const removeNote = (shelf, id) => shelf.set(keyOf(NOTE, id), undefined);

@@ -1,5 +1,17 @@
 import { keyOf } from '../stash/format.js';
-import { removeNote } from '../stash/notes.js';
+import { uploadsOf } from '../stash/images.js';
+import { addNote, removeNote } from '../stash/notes.js';
+
+const refusedUploads = (stash) => uploadsOf(stash.shelf()).filter(({ refusal }) => refusal);
+
+export const countNotSaved = (stash) => stash.notes().length + refusedUploads(stash).length;
+
+/** Everything under "Not saved": refused images first, then the notes, newest first. */
+export function listNotSaved(stash) {
+  const images = refusedUploads(stash).map((upload) => ({ ...upload, reason: 'image' }));
+  const notes = [...stash.notes()].sort((one, other) => Date.parse(other.at) - Date.parse(one.at));
+  return [...images, ...notes];
+}
 
 const projectEntry = (stash, id) => stash.shelf().get(keyOf('project', id));
 
@@ -13,8 +25,15 @@ export function canRestore(stash, note) {
 }
 
 export function dismissNotes(stash, notes) {
-  for (const { id } of notes) removeNote(stash.shelf(), id);
-  stash.shelf().commit();
+  const shelf = stash.shelf();
+  for (const { id } of notes) removeNote(shelf, id);
+  shelf.commit();
+  return {
+    undo() {
+      for (const note of notes) addNote(shelf, note);
+      shelf.commit();
+    },
+  };
 }
 
 // Without its old stamp, it counts as an edit of the version that is there now.
@@ -50,7 +69,6 @@ function restoreRecord(stash, note) {
 export function restoreNote(stash, note, newId) {
   const isProject = note.kind === 'project' && !note.deleted;
   const { notes, edits } = isProject ? restoreProject(stash, note, newId) : restoreRecord(stash, note);
-  const { undo } = stash.save(edits);
-  dismissNotes(stash, notes);
-  return { undo };
+  const steps = [stash.save(edits), dismissNotes(stash, notes)];
+  return { undo: () => steps.forEach((step) => step.undo()) };
 }

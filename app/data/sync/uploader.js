@@ -21,7 +21,7 @@ async function upload({ http, imageFiles, signal }, key) {
     });
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    if (error.status !== SOMEONE_ELSES) return { status: error.status, message: error.message };
+    if (error.status !== SOMEONE_ELSES) return { code: error.code, message: error.message };
   }
   return undefined;
 }

@@ -1,1 +1,3 @@
-export const syncRoutes = [];
+import { NotSavedScreen } from '../../screens/NotSavedScreen';
+
+export const syncRoutes = [{ name: 'NotSaved', path: 'not-saved', screen: () => NotSavedScreen }];

@@ -1,0 +1,44 @@
+import { canRestore, dismissNotes, restoreNote } from '../../data/sync/notSaved.js';
+import { newId } from '../../device/ids';
+import { copyText } from '../../device/share';
+import { stash } from '../../store/stash';
+import { retryUploads } from '../../store/sync';
+import { t } from '../../utils/i18n';
+import { showToast, showUndo } from '../ui/toasts';
+import { differencesOf, openPaywall, titleOf } from './notSavedText';
+
+function restore(note) {
+  const { undo } = restoreNote(stash, note, newId);
+  showUndo(t(note.deleted ? 'sync.deletedAgain' : 'sync.restored', { name: titleOf(note) }), undo);
+}
+
+export function dismiss(notes) {
+  showUndo(t('sync.dismissed', { count: notes.length }), dismissNotes(stash, notes).undo);
+}
+
+async function copy(note) {
+  const lines = () => differencesOf(note).map(({ label, kept }) => `${label}: ${kept}`);
+  await copyText(note.text ?? lines().join('\n'));
+  showToast(t('sync.copied'));
+}
+
+function restoreTitle({ reason, deleted }) {
+  if (deleted) return t('sync.deleteAgain');
+  return t(reason === 'replaced' ? 'sync.restore' : 'sync.sendAgain');
+}
+
+function mainAction(note) {
+  if (canRestore(stash, note)) return { title: restoreTitle(note), onPress: () => restore(note) };
+  if (note.reason === 'archived') return { title: t('sync.seePlans'), onPress: () => openPaywall('projects') };
+  return { title: t('sync.copy'), onPress: () => copy(note) };
+}
+
+/** An item's buttons, the likeliest first. */
+export function actionsFor(item) {
+  if (item.reason !== 'image') {
+    return [mainAction(item), { title: t('sync.dismiss'), onPress: () => dismiss([item]) }];
+  }
+  const retry = { title: t('common.retry'), onPress: retryUploads };
+  const plans = { title: t('sync.seePlans'), onPress: () => openPaywall('storage') };
+  return item.refusal.code === 'quota' ? [plans, retry] : [retry];
+}
