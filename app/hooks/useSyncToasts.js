@@ -6,14 +6,21 @@ import { navigationRef } from '../navigation/navigationRef';
 import { stash } from '../store/stash';
 import { t } from '../utils/i18n';
 
-const review = () => ({ title: t('sync.review'), onPress: () => navigationRef.navigate('NotSaved') });
+const review = () => ({
+  title: t('sync.review'),
+  onPress: () => navigationRef.navigate('NotSaved'),
+});
 
 function announce(fresh) {
   const [{ refusal }] = fresh;
   if (refusal?.code === 'quota') {
-    showToast(refusal.message, { title: t('sync.seePlans'), onPress: () => openPaywall('storage') });
+    showToast(refusal.message, {
+      title: t('sync.seePlans'),
+      onPress: () => openPaywall('storage'),
+    });
   } else {
-    const text = fresh.length > 1 ? t('sync.several', { count: fresh.length }) : headlineOf(fresh[0]);
+    const text =
+      fresh.length > 1 ? t('sync.several', { count: fresh.length }) : headlineOf(fresh[0]);
     showToast(text, review());
   }
 }
@@ -26,7 +33,8 @@ function watchNotSaved() {
     if (stash.shelf() === shelf && countNotSaved(stash) === count) return;
     const items = listNotSaved(stash);
     // What a shelf held when it opened has been announced before. Damage is found as it opens.
-    const isNew = ({ id, reason }) => (stash.shelf() === shelf ? !seen.has(id) : reason === 'damaged');
+    const isNew = ({ id, reason }) =>
+      stash.shelf() === shelf ? !seen.has(id) : reason === 'damaged';
     const fresh = items.filter(isNew);
     shelf = stash.shelf();
     count = items.length;

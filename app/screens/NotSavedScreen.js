@@ -28,9 +28,13 @@ export function NotSavedScreen() {
             {items.length > 0 && <SectionTitle title={t('sync.notSaved')} />}
           </>
         }
-        ListEmptyComponent={<EmptyState mood="happy" title={t('sync.empty.title')} text={t('sync.empty.text')} />}
+        ListEmptyComponent={
+          <EmptyState mood="happy" title={t('sync.empty.title')} text={t('sync.empty.text')} />
+        }
         ListFooterComponent={
-          notes.length > 1 ? <Button kind="plain" title={t('sync.dismissAll')} onPress={() => dismiss(notes)} /> : null
+          notes.length > 1 ? (
+            <Button kind="plain" title={t('sync.dismissAll')} onPress={() => dismiss(notes)} />
+          ) : null
         }
       />
     </Screen>

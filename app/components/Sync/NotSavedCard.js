@@ -11,7 +11,13 @@ import { actionsFor } from './notSavedActions';
 import { differencesOf, explanationOf, titleOf } from './notSavedText';
 
 const THUMB = { width: 56, height: 56, borderRadius: 14 };
-const TONES = { replaced: 'accent-ink', archived: 'quiet', refused: 'warn', image: 'warn', damaged: 'danger' };
+const TONES = {
+  replaced: 'accent-ink',
+  archived: 'quiet',
+  refused: 'warn',
+  image: 'warn',
+  damaged: 'danger',
+};
 
 function Differences({ note }) {
   const current = useStash((stash) => stash.get(note.kind, note.record.id));

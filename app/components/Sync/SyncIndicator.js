@@ -11,7 +11,10 @@ import { useSyncSummary } from './useSyncSummary';
 function Mark({ label, icon, tone, caption }) {
   const navigation = useNavigation();
   return (
-    <Tap label={label} className="items-center justify-center" onPress={() => navigation.navigate('NotSaved')}>
+    <Tap
+      label={label}
+      className="items-center justify-center"
+      onPress={() => navigation.navigate('NotSaved')}>
       <Icon name={icon} tone={tone} />
       {Boolean(caption) && (
         <Text variant="tiny" tone={tone} maxFontSizeMultiplier={1.3}>

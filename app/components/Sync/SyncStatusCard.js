@@ -9,7 +9,11 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useSyncSummary } from './useSyncSummary';
 
-const RETRIES = { storage: () => stash.shelf().flush(), offline: () => syncNow(), failing: () => syncNow() };
+const RETRIES = {
+  storage: () => stash.shelf().flush(),
+  offline: () => syncNow(),
+  failing: () => syncNow(),
+};
 
 export function SyncStatusCard() {
   const { phase, icon, tone, title, text, progress } = useSyncSummary();
@@ -28,10 +32,21 @@ export function SyncStatusCard() {
       </View>
       {progress && (
         <View aria-hidden className="h-2 overflow-hidden rounded-full bg-chip">
-          <View className="h-2 rounded-full bg-accent" style={{ width: `${(100 * progress.done) / progress.total}%` }} />
+          <View
+            className="h-2 rounded-full bg-accent"
+            style={{ width: `${(100 * progress.done) / progress.total}%` }}
+          />
         </View>
       )}
-      {RETRIES[phase] && <Button small kind="outline" icon="refresh-cw" title={t('common.retry')} onPress={RETRIES[phase]} />}
+      {RETRIES[phase] && (
+        <Button
+          small
+          kind="outline"
+          icon="refresh-cw"
+          title={t('common.retry')}
+          onPress={RETRIES[phase]}
+        />
+      )}
     </Card>
   );
 }

@@ -29,7 +29,8 @@ function restoreTitle({ reason, deleted }) {
 
 function mainAction(note) {
   if (canRestore(stash, note)) return { title: restoreTitle(note), onPress: () => restore(note) };
-  if (note.reason === 'archived') return { title: t('sync.seePlans'), onPress: () => openPaywall('projects') };
+  if (note.reason === 'archived')
+    return { title: t('sync.seePlans'), onPress: () => openPaywall('projects') };
   return { title: t('sync.copy'), onPress: () => copy(note) };
 }
 

@@ -8,7 +8,11 @@ import { t } from '../../utils/i18n';
 export const openPaywall = (reason) => navigationRef.navigate('Paywall', { reason });
 
 const nameOf = (kind, record) =>
-  record.title ?? record.character ?? record.event?.name ?? record.person?.displayName ?? t(`sync.kinds.${kind}`);
+  record.title ??
+  record.character ??
+  record.event?.name ??
+  record.person?.displayName ??
+  t(`sync.kinds.${kind}`);
 
 export function titleOf(item) {
   if (item.reason === 'damaged') return t('sync.unreadable');
@@ -53,7 +57,10 @@ const FIELDS = {
 function readable(kind, record) {
   const fields = Object.entries(FIELDS)
     .filter(([field]) => field in record)
-    .map(([field, show]) => [field, (record[field] ?? '') === '' ? '' : show(record[field], record)]);
+    .map(([field, show]) => [
+      field,
+      (record[field] ?? '') === '' ? '' : show(record[field], record),
+    ]);
   const count = imageKeysOf(kind, record).length;
   return Object.fromEntries([...fields, ['photos', count > 0 ? String(count) : '']]);
 }

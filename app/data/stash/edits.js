@@ -14,7 +14,11 @@ function unsentMark(current, madeOn) {
   return { baseUpdatedAt, onServer: versionOf(current) };
 }
 
-function toEntry(shelf, { kind, record, deleted = false }, { ownerId, now, createdAt, keepStamps }) {
+function toEntry(
+  shelf,
+  { kind, record, deleted = false },
+  { ownerId, now, createdAt, keepStamps }
+) {
   const current = shelf.get(keyOf(kind, record.id));
   const known = current?.record;
   const checked = RECORD_SCHEMAS[kind].parse({

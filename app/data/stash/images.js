@@ -9,7 +9,8 @@ export function queueUploads(shelf, { kind, record, deleted }, before) {
   const known = !before || before.deleted ? [] : imageKeysOf(kind, before.record);
   for (const imageKey of imageKeysOf(kind, record)) {
     const id = `${imageKey}/${record.id}`;
-    if (!known.includes(imageKey)) setUpload(shelf, id, { id, imageKey, kind, recordId: record.id });
+    if (!known.includes(imageKey))
+      setUpload(shelf, id, { id, imageKey, kind, recordId: record.id });
   }
 }
 

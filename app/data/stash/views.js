@@ -62,7 +62,8 @@ export function createViews(values) {
     list: (kind) => byKind.read(kind, kind === 'task' ? shownTasks : liveRecords),
     tasksOf: (projectId) =>
       hasProject(projectId) ? byProject.read(projectId, liveRecords) : NO_TASKS,
-    hiddenTasks: () => byKind.read('task', liveRecords).filter((task) => !hasProject(task.projectId)),
+    hiddenTasks: () =>
+      byKind.read('task', liveRecords).filter((task) => !hasProject(task.projectId)),
     get(kind, id) {
       const entry = values.get(keyOf(kind, id));
       if (!isLive(entry)) return undefined;

@@ -12,7 +12,14 @@ const nothing = () => {};
  * Keeps the account that the stash has open in step with the server. `syncNow` does one round;
  * `start` keeps going until `stop`, after which the engine never touches the stash again.
  */
-export function createSync({ stash, http, imageFiles, newId, onNotice = nothing, onStatus = nothing }) {
+export function createSync({
+  stash,
+  http,
+  imageFiles,
+  newId,
+  onNotice = nothing,
+  onStatus = nothing,
+}) {
   const shelf = stash.shelf();
   const deviceId = shelf.state().deviceId ?? newId();
   const puller = createPuller({ shelf, ownerId: stash.ownerId(), http, deviceId, onNotice });

@@ -60,7 +60,8 @@ function restoreProject(stash, note, newId) {
 }
 
 function restoreRecord(stash, note) {
-  const project = note.kind === 'task' && !note.deleted && projectEntry(stash, note.record.projectId);
+  const project =
+    note.kind === 'task' && !note.deleted && projectEntry(stash, note.record.projectId);
   const revived = project?.deleted ? [toEdit({ ...project, deleted: false })] : [];
   return { notes: [note], edits: [...revived, toEdit(note)] };
 }
@@ -68,7 +69,9 @@ function restoreRecord(stash, note) {
 /** Saves a note's version as a new edit: a project with its refused tasks, a task with its project. */
 export function restoreNote(stash, note, newId) {
   const isProject = note.kind === 'project' && !note.deleted;
-  const { notes, edits } = isProject ? restoreProject(stash, note, newId) : restoreRecord(stash, note);
+  const { notes, edits } = isProject
+    ? restoreProject(stash, note, newId)
+    : restoreRecord(stash, note);
   const steps = [stash.save(edits), dismissNotes(stash, notes)];
   return { undo: () => steps.forEach((step) => step.undo()) };
 }

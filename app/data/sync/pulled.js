@@ -44,8 +44,8 @@ export function applyNotice(shelf, notice) {
   const { type, kind = 'project', message } = notice;
   const version = (type === 'replaced' || type === 'archived') && readVersion(kind, notice);
   if (!version) return;
-  const held = shelf.get(keyOf(kind, version.record.id));
-  const isBack = type === 'replaced' && held && sameContent(held, version);
+  const record = shelf.views.get(kind, version.record.id);
+  const isBack = type === 'replaced' && sameContent({ record, deleted: !record }, version);
   if (!isBack) setAside(shelf, { kind, ...version }, { reason: type, message });
 }
 

@@ -31,7 +31,11 @@ const toEdit = ({ kind, record, deleted, unsent }) => ({
 function reportLoss(shelf, sent, onServer, { status, code, message }) {
   const changedNothing = onServer ? sameContent(sent, onServer) : sent.deleted;
   if (changedNothing || sent.kind === 'achievement') return;
-  setAside(shelf, sent, status === 409 ? { reason: 'replaced' } : { reason: 'refused', code, message });
+  setAside(
+    shelf,
+    sent,
+    status === 409 ? { reason: 'replaced' } : { reason: 'refused', code, message }
+  );
 }
 
 function settle(shelf, sent, result) {
@@ -82,7 +86,9 @@ export async function pushAll({ shelf, http, deviceId, signal }) {
     if (signal.aborted) return;
 
     const isFinal = (result) => result?.status === 200 || refusesItem(result?.status);
-    entries.forEach((entry, index) => isFinal(results[index]) && settle(shelf, entry, results[index]));
+    entries.forEach(
+      (entry, index) => isFinal(results[index]) && settle(shelf, entry, results[index])
+    );
     shelf.commit();
     if (!entries.every((_, index) => isFinal(results[index]))) {
       throw new Error('The server left some edits unanswered.');

@@ -29,7 +29,7 @@ async function upload({ http, imageFiles, signal }, key) {
 /** Uploads a shelf's waiting images one at a time. A refused one stays, with the reason. */
 export async function uploadAll(context) {
   const { shelf, signal } = context;
-  for (let next; (next = waitingUploads(shelf)[0]); ) {
+  for (let next; (next = waitingUploads(shelf)[0]);) {
     const refusal = await upload(context, next.imageKey);
     if (signal.aborted) return;
     setUpload(shelf, next.id, refusal && { ...next, refusal });

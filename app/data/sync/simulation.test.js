@@ -1,0 +1,14 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { startTestServer } from '../../../server/testing/startTestServer.js';
+import { simulate } from '../testing/simulation/simulate.js';
+
+const server = await startTestServer();
+after(() => server.close());
+
+for (const seed of [1, 2, 3, 4, 5, 6]) {
+  test(`three devices on a bad network converge and lose nothing (seed ${seed})`, async () => {
+    const { stored, edited } = await simulate(server, seed);
+    assert.ok(stored > 0 && edited > 0);
+  });
+}
