@@ -1,6 +1,8 @@
 const MB = 1_000_000;
 
 export const TRIAL_DAYS = 7;
+// The same product ids in both stores.
+export const PLAN_PRODUCTS = { monthly: 'pro_monthly', yearly: 'pro_yearly' };
 export const FREE_LIMITS = {
   activeProjects: 10,
   goingEvents: 5,

@@ -51,6 +51,12 @@ export const signedInSchema = z.object({ token: z.string(), user: userSchema });
 
 export const passkeyListSchema = z.object({
   passkeys: z.array(
-    z.object({ id: z.string(), createdAt: instant, lastUsedAt: instant.nullable() })
+    z.object({ id, createdAt: instant, lastUsedAt: instant.nullable() })
   ),
 });
+
+export const guestStashSchema = z.object({
+  activeProjects: z.int().min(0).default(0),
+  imageBytes: z.int().min(0).default(0),
+});
+export const guestOverflowSchema = z.object({ projectsOver: z.int(), bytesOver: z.int() });

@@ -11,6 +11,7 @@ export const ALLOWANCES = {
   codesFromClient: { max: 600, minutes: 15 },
   guessesFromClient: { max: 2000, minutes: 15 },
   passkeysFromClient: { max: 1200, minutes: 15 },
+  receiptsFromUser: { max: 30, minutes: 15 },
 };
 
 export const clientOf = (request) => normalizeIP(request.ip);

@@ -41,6 +41,7 @@ export async function up(db) {
     .createTable('passkey')
     .addColumn('id', 'text', primary)
     .addColumn('userId', 'text', ownedByUser)
+    .addColumn('credentialId', 'text', (column) => column.notNull().unique())
     .addColumn('publicKey', 'text', required)
     .addColumn('counter', 'bigint', required)
     .addColumn('createdAt', 'text', required)
