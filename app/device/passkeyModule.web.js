@@ -1,0 +1,3 @@
+import * as passkeyModule from 'react-native-passkeys';
+
+export const loadPasskeyModule = () => passkeyModule;
