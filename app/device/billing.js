@@ -6,7 +6,11 @@ const IS_IOS = Platform.OS === 'ios';
 const MANAGE_URL = IS_IOS
   ? 'https://apps.apple.com/account/subscriptions'
   : 'https://play.google.com/store/account/subscriptions';
-const OUTCOME_OF_ERROR = { 'user-cancelled': 'cancelled', 'deferred-payment': 'pending', pending: 'pending' };
+const OUTCOME_OF_ERROR = {
+  'user-cancelled': 'cancelled',
+  'deferred-payment': 'pending',
+  pending: 'pending',
+};
 
 export const STORE = IS_IOS ? 'app_store' : 'google_play';
 
@@ -16,7 +20,9 @@ const phasesOf = (offer) => offer.pricingPhasesAndroid.pricingPhaseList;
 const startsFree = (offer) => Number(phasesOf(offer)[0].priceAmountMicros) === 0;
 
 const storeError = (cause) =>
-  new Error(t(cause?.code === 'already-owned' ? 'billing.alreadyOwned' : 'billing.storeFailed'), { cause });
+  new Error(t(cause?.code === 'already-owned' ? 'billing.alreadyOwned' : 'billing.storeFailed'), {
+    cause,
+  });
 const refuse = (cause) => Promise.reject(storeError(cause));
 
 async function applePlan(iap, product, wantsTrial) {
@@ -44,7 +50,10 @@ export function createStoreBilling(account) {
   // Finishing tells the store that we delivered, so it waits until the server holds the purchase.
   async function deliver(purchase) {
     const receipt = IS_IOS ? purchase.transactionId : purchase.purchaseToken;
-    const refusal = await account.claim({ store: STORE, receipt }).then(() => null, (error) => error);
+    const refusal = await account.claim({ store: STORE, receipt }).then(
+      () => null,
+      (error) => error
+    );
     const isHeld = !refusal || refusal.status === 402;
     if (isHeld && !purchase.isAcknowledgedAndroid) {
       // If this fails, the store offers the purchase again.
@@ -55,7 +64,9 @@ export function createStoreBilling(account) {
 
   function onPurchase(purchase) {
     if (!isOurs(purchase)) return;
-    const outcome = isPaid(purchase) ? deliver(purchase).then(() => 'purchased') : Promise.resolve('pending');
+    const outcome = isPaid(purchase)
+      ? deliver(purchase).then(() => 'purchased')
+      : Promise.resolve('pending');
     const waiting = awaited?.sku === purchase.productId ? awaited : null;
     outcome.then(waiting?.resolve, (error) => waiting?.reject(error));
   }
@@ -88,9 +99,11 @@ export function createStoreBilling(account) {
     const plans = [];
     for (const [id, sku] of Object.entries(PLAN_PRODUCTS)) {
       const product = products.find((other) => other.id === sku);
-      if (!product || product.subscriptionOffers?.length === 0 && !IS_IOS) continue;
+      if (!product || (product.subscriptionOffers?.length === 0 && !IS_IOS)) continue;
       const wantsTrial = account.mayHaveTrial();
-      const terms = IS_IOS ? await applePlan(iap, product, wantsTrial) : googlePlan(product, wantsTrial);
+      const terms = IS_IOS
+        ? await applePlan(iap, product, wantsTrial)
+        : googlePlan(product, wantsTrial);
       plans.push({ id, ...terms });
     }
     if (plans.length === 0) throw new Error('The store has none of our products');
@@ -104,7 +117,11 @@ export function createStoreBilling(account) {
     const { offerToken } = (await getPlans()).find(({ id }) => id === planId);
     const request = {
       apple: { sku, appAccountToken: account.id() },
-      google: { skus: [sku], obfuscatedAccountId: account.id(), subscriptionOffers: [{ sku, offerToken }] },
+      google: {
+        skus: [sku],
+        obfuscatedAccountId: account.id(),
+        subscriptionOffers: [{ sku, offerToken }],
+      },
     };
     // The outcome comes through the listeners, not from this call.
     return new Promise((resolve, reject) => {
@@ -120,7 +137,9 @@ export function createStoreBilling(account) {
   }
 
   async function restore() {
-    const owned = connect().then(iap.restorePurchases).then(() => iap.getAvailablePurchases());
+    const owned = connect()
+      .then(iap.restorePurchases)
+      .then(() => iap.getAvailablePurchases());
     await deliverAll(await owned.catch(refuse));
     return account.status();
   }
@@ -128,7 +147,9 @@ export function createStoreBilling(account) {
   /** Delivers what was paid for while the app or the server was away. Google refunds it otherwise. */
   async function catchUp() {
     await connect();
-    const purchases = await (IS_IOS ? iap.getPendingTransactionsIOS() : iap.getAvailablePurchases());
+    const purchases = await (IS_IOS
+      ? iap.getPendingTransactionsIOS()
+      : iap.getAvailablePurchases());
     await deliverAll(purchases.filter((other) => !other.isAcknowledgedAndroid));
   }
 

@@ -9,6 +9,7 @@ const WITH_YEAR = { day: 'numeric', month: 'short', year: 'numeric' };
 export function usePlanSummary() {
   const user = useSession((session) => session.user);
   const plan = currentPlan(user, new Date());
-  const until = plan !== 'free' && new Date(user.planExpiresAt).toLocaleDateString(locale, WITH_YEAR);
+  const until =
+    plan !== 'free' && new Date(user.planExpiresAt).toLocaleDateString(locale, WITH_YEAR);
   return { plan, text: t(`billing.plan.${plan}`, { until }) };
 }

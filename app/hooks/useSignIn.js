@@ -9,7 +9,7 @@ import { startSession, useSession } from '../store/session';
 import { stash } from '../store/stash';
 
 const measureGuestStash = () => ({
-  activeProjects: stash.list('project').filter((project) => !project.archived).length,
+  activeProjectIds: stash.list('project').flatMap(({ id, archived }) => (archived ? [] : id)),
   imageBytes: stash.list('reference').reduce((sum, reference) => sum + reference.bytes, 0),
 });
 

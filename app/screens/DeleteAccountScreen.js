@@ -45,11 +45,17 @@ export function DeleteAccountScreen({ navigation }) {
             <Text>{t('account.deletion.intro', { username: user.username })}</Text>
             <Card small>
               {Object.entries(CONSEQUENCES).map(([name, icon]) => (
-                <MenuRow key={name} icon={icon} {...t(`account.deletion.${name}`, { returnObjects: true })} />
+                <MenuRow
+                  key={name}
+                  icon={icon}
+                  {...t(`account.deletion.${name}`, { returnObjects: true })}
+                />
               ))}
             </Card>
             <Notice tone="warn" icon="credit-card" text={t('account.deletion.billing')} />
-            {deletion.isError && <Notice tone="danger" icon="alert-circle" text={deletion.error.message} />}
+            {deletion.isError && (
+              <Notice tone="danger" icon="alert-circle" text={deletion.error.message} />
+            )}
             <Button
               kind="outline"
               icon="archive"

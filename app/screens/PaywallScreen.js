@@ -61,10 +61,17 @@ export function PaywallScreen({ navigation, route }) {
         {isFree && offer.isSuccess && !chosen && (
           <Notice tone="warn" icon="alert-circle" text={t('billing.unavailable')} />
         )}
-        {isSelling && <PlanChoice plans={offer.data.plans} chosen={chosen} onChoose={paywall.choose} />}
+        {isSelling && (
+          <PlanChoice plans={offer.data.plans} chosen={chosen} onChoose={paywall.choose} />
+        )}
         <PlanComparison reason={reason} />
         {!isFree && offer.data?.manage && (
-          <Button kind="outline" icon="external-link" title={t('billing.manage')} onPress={offer.data.manage} />
+          <Button
+            kind="outline"
+            icon="external-link"
+            title={t('billing.manage')}
+            onPress={offer.data.manage}
+          />
         )}
         <Text variant="small" tone="quiet" className="text-center">
           {t('billing.smallPrint', LIMIT_FIGURES)}

@@ -24,13 +24,17 @@ export function SignInScreen({ navigation, route }) {
   const asked = route.params?.mode;
   const mode = Object.hasOwn(PASSKEY_PURPOSES, asked) ? asked : 'either';
   const { passkey, withCode } = useSignIn({ onOverflow: warnOfOverflow });
-  const back = <IconButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />;
+  const back = (
+    <IconButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />
+  );
   return (
     <ScenePage corner={back}>
       <Text role="heading" variant="title" className="-mb-3">
         {t(`account.${mode}.title`)}
       </Text>
-      <EmailCodeForm intro={<Text tone="quiet">{t(`account.${mode}.text`)}</Text>} onCode={withCode}>
+      <EmailCodeForm
+        intro={<Text tone="quiet">{t(`account.${mode}.text`)}</Text>}
+        onCode={withCode}>
         <PasskeyChoices purposes={PASSKEY_PURPOSES[mode]} passkey={passkey} />
         <LegalLinks agreeing />
       </EmailCodeForm>

@@ -109,13 +109,21 @@ const NOTIONS = [
   line('M154 463q24-8 50 1t56 1 58 0', '#855E42', 1.4, '0.1 7'),
 ].join('');
 
-const THREAD = line('M148 356C176 300 96 306 108 262s70-20 44 10-22-50 34-38', '#FFF8EA', 2.4, '7 8');
-const MASCOT = placed('translate(14 318) scale(1.24)', mascotSvg('cheering').replace(/<\/?svg[^>]*>/g, ''));
+const THREAD = line(
+  'M148 356C176 300 96 306 108 262s70-20 44 10-22-50 34-38',
+  '#FFF8EA',
+  2.4,
+  '7 8'
+);
+const MASCOT = placed(
+  'translate(14 318) scale(1.24)',
+  mascotSvg('cheering').replace(/<\/?svg[^>]*>/g, '')
+);
 
 /** The workroom on the night before a convention. The foot stays in view however it is cropped. */
 export function welcomeScene(isDark, id) {
   // A browser finds a gradient by id across the page, and paints nothing if that copy is hidden.
-  const skyId = `sky${id.replace(/\W/g, "")}`;
+  const skyId = `sky${id.replace(/\W/g, '')}`;
   const { sky, moon, halo } = isDark ? NIGHT : DUSK;
   const stops = sky.map((color, index) => `<stop offset="${index / 2}" stop-color="${color}"/>`);
   return [

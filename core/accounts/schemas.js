@@ -39,6 +39,7 @@ export const userSchema = z.object({
   showcaseProjectIds: z.array(id),
   shareSlug: z.string().nullable(),
   shareUrl: z.string().nullable(),
+  shareUrlIsLocal: z.boolean(),
   email: z.string().nullable(),
   plan: z.enum(['free', 'trial', 'pro']),
   planExpiresAt: instant.nullable(),
@@ -50,13 +51,11 @@ export const userSchema = z.object({
 export const signedInSchema = z.object({ token: z.string(), user: userSchema });
 
 export const passkeyListSchema = z.object({
-  passkeys: z.array(
-    z.object({ id, createdAt: instant, lastUsedAt: instant.nullable() })
-  ),
+  passkeys: z.array(z.object({ id, createdAt: instant, lastUsedAt: instant.nullable() })),
 });
 
 export const guestStashSchema = z.object({
-  activeProjects: z.int().min(0).default(0),
+  activeProjectIds: z.array(id).max(1000).default([]),
   imageBytes: z.int().min(0).default(0),
 });
 export const guestOverflowSchema = z.object({ projectsOver: z.int(), bytesOver: z.int() });

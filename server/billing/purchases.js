@@ -61,7 +61,10 @@ export async function recordPurchase(trx, user, store, found, now) {
     .insertInto('purchase')
     .values({ store, receipt: found.receipt, userId: user.id, ...terms })
     .onConflict((conflict) =>
-      conflict.columns(['store', 'receipt']).doUpdateSet(terms).where('purchase.userId', '=', user.id)
+      conflict
+        .columns(['store', 'receipt'])
+        .doUpdateSet(terms)
+        .where('purchase.userId', '=', user.id)
     )
     .executeTakeFirst();
   if (!numInsertedOrUpdatedRows) throw refusal(409, 'purchase_taken');

@@ -1,9 +1,12 @@
 import { userSchema } from '../../core/accounts/schemas.js';
 import { presentUser } from './users.js';
+import { waysInRoutes } from './waysIn.js';
 
 const response = { 200: userSchema };
 
 export default async function meRoutes(app) {
+  await app.register(waysInRoutes);
+
   app.get('/me', { schema: { summary: 'The signed-in user', response } }, async (request) =>
     presentUser(app, request.user)
   );

@@ -62,6 +62,7 @@ export function presentUser(app, { trialStartedAt, ...user }) {
   return {
     ...user,
     shareUrl: user.shareSlug && profileLink(app.config.publicUrl, user.shareSlug),
+    shareUrlIsLocal: app.config.isPrivate,
     plan,
     planExpiresAt: plan === 'free' ? null : user.planExpiresAt,
     trialUsed: trialStartedAt !== null,

@@ -6,7 +6,8 @@ import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/toasts';
 
-const open = (url) => Linking.openURL(url).catch(() => showToast(t('account.links.failed', { url })));
+const open = (url) =>
+  Linking.openURL(url).catch(() => showToast(t('account.links.failed', { url })));
 
 /** The operator's terms, privacy page and contact address. `agreeing` adds the consent line. */
 export function LegalLinks({ agreeing }) {
@@ -26,7 +27,11 @@ export function LegalLinks({ agreeing }) {
       )}
       <View className="flex-row flex-wrap justify-center gap-x-5">
         {links.map(([name, url]) => (
-          <Tap key={name} role="link" className="items-center justify-center" onPress={() => open(url)}>
+          <Tap
+            key={name}
+            role="link"
+            className="items-center justify-center"
+            onPress={() => open(url)}>
             <Text variant="small" tone="quiet" className="underline">
               {t(`account.links.${name}`)}
             </Text>

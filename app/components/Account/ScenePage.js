@@ -17,7 +17,10 @@ export function ScenePage({ corner, children }) {
   return (
     <View className="flex-1 bg-page">
       <KeyboardAvoidingView behavior="padding" style={FILL}>
-        <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={GROW}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          bounces={false}
+          contentContainerStyle={GROW}>
           <View className="grow" style={{ minHeight: top + 104 }}>
             <View aria-hidden className="absolute inset-0">
               <SvgXml xml={scene} width="100%" height="100%" />

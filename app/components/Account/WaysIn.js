@@ -36,7 +36,8 @@ export function WaysIn({ email }) {
   const passkeys = ways.passkeys.data ?? [];
   const hasSpare = passkeys.length + (email ? 1 : 0) > 1;
   const emailTitle = t(email ? 'account.waysIn.changeEmail' : 'account.waysIn.addEmail');
-  const removal = (label, onRemove) => hasSpare && <RemoveButton label={label} onRemove={onRemove} />;
+  const removal = (label, onRemove) =>
+    hasSpare && <RemoveButton label={label} onRemove={onRemove} />;
   return (
     <SettingsGroup title={t('account.waysIn.title')}>
       {email && (

@@ -16,7 +16,12 @@ export function Checkout({ paywall: { chosen, subscribe, buying, restoring, outc
       <Text variant="smallStrong" className="text-center">
         {t(chosen.trial ? 'billing.withTrial' : 'billing.withoutTrial', terms)}
       </Text>
-      <Button title={t('billing.subscribe')} busy={buying} disabled={restoring} onPress={subscribe} />
+      <Button
+        title={t('billing.subscribe')}
+        busy={buying}
+        disabled={restoring}
+        onPress={subscribe}
+      />
     </>
   );
 }

@@ -20,7 +20,11 @@ export function PlanChoice({ plans, chosen, onChoose }) {
               <Text variant="label" tone="quiet">
                 {t(`billing.${id}.name`)}
               </Text>
-              <Icon name={selected ? 'check-circle' : 'circle'} size={18} tone={selected ? 'accent-ink' : 'control'} />
+              <Icon
+                name={selected ? 'check-circle' : 'circle'}
+                size={18}
+                tone={selected ? 'accent-ink' : 'control'}
+              />
             </View>
             <Text variant="title">{price}</Text>
             <Text variant="small" tone="quiet">

@@ -11,7 +11,12 @@ export const LIMIT_FIGURES = {
   freeMegabytes: FREE_LIMITS.storageBytes / 1e6,
   gigabytes: SUBSCRIBER_LIMITS.storageBytes / 1e9,
 };
-export const BENEFIT_ICONS = { projects: 'folder', events: 'map-pin', storage: 'image', social: 'users' };
+export const BENEFIT_ICONS = {
+  projects: 'folder',
+  events: 'map-pin',
+  storage: 'image',
+  social: 'users',
+};
 
 /** What subscribing gives, beside what is free. The limit that was just met stands out. */
 export function PlanComparison({ reason }) {
