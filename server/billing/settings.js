@@ -25,6 +25,7 @@ const serviceAccount = z
   }));
 
 const SETTINGS = {
+  TEST_BILLING: z.stringbool('must be 1 or 0').default(false),
   APP_STORE_KEY_FILE: fileOf('an In-App Purchase key (.p8)', createPrivateKey).optional(),
   APP_STORE_KEY_ID: z.string().optional(),
   APP_STORE_ISSUER_ID: z.string().optional(),
@@ -48,6 +49,9 @@ const NEEDED_WITH = {
 
 export function readSettings(env, config) {
   const settings = parseSettings(SETTINGS, env);
+  if (settings.TEST_BILLING && !config.isPrivate) {
+    throw new OperatorError('TEST_BILLING must be 0 when HOST or PUBLIC_URL is public.');
+  }
   for (const [name, needed] of Object.entries(NEEDED_WITH)) {
     const missing = needed.filter((other) => !settings[other]);
     if (settings[name] && missing.length > 0) {
@@ -55,7 +59,7 @@ export function readSettings(env, config) {
     }
   }
   return {
-    testBilling: config.development && config.isPrivate,
+    testBilling: settings.TEST_BILLING,
     appStore: settings.APP_STORE_KEY_FILE && {
       key: settings.APP_STORE_KEY_FILE,
       keyId: settings.APP_STORE_KEY_ID,

@@ -8,6 +8,11 @@ import { Button } from '../ui/Button';
 import { FormText } from '../ui/TextField';
 import { CodeStep } from './CodeStep';
 
+async function requestCode({ email }) {
+  await api.post('/auth/email-code', { email });
+  return { email, at: Date.now() };
+}
+
 /** Proves an address: asks for it, mails a code, then awaits `onCode({ email, code })`. */
 export function EmailCodeForm({ intro, onCode, children }) {
   const [sent, setSent] = useState(null);
@@ -16,10 +21,7 @@ export function EmailCodeForm({ intro, onCode, children }) {
     defaultValues: { email: '' },
   });
 
-  async function mailCode({ email }) {
-    await api.post('/auth/email-code', { email });
-    setSent({ email, at: Date.now() });
-  }
+  const mailCode = (typed) => requestCode(typed).then(setSent);
   const submit = handleSubmit((typed) =>
     mailCode(typed).catch(({ message }) => setError('email', { message }))
   );
