@@ -1,19 +1,27 @@
+import { networkInterfaces } from 'node:os';
 import { expoCommand } from './lib/expo.js';
 import { start } from './lib/run.js';
 import { setUp } from './lib/setUp.js';
 
-async function lanAddress() {
-  const { lanNetwork } = await import('lan-network');
-  const { address, internal } = await lanNetwork();
-  if (!internal) return address;
-  console.error("This computer is on no network. Join the phone's Wi-Fi, or set HOST.");
+// Home Wi-Fi comes first, as the other two ranges are also where VPNs and Docker live.
+const PRIVATE_RANGES = [/^192\.168\./, /^10\./, /^172\.(1[6-9]|2\d|3[01])\./];
+
+function lanAddress() {
+  const addresses = Object.values(networkInterfaces()).flatMap((all) =>
+    all.map((one) => one.address)
+  );
+  const [best] = PRIVATE_RANGES.flatMap((range) =>
+    addresses.filter((address) => range.test(address))
+  );
+  if (best) return best;
+  console.error("This computer is on no local network. Join the phone's Wi-Fi, or set HOST.");
   process.exit(1);
 }
 
 await setUp();
 
 const { env } = process;
-env.HOST ??= await lanAddress();
+env.HOST ??= lanAddress();
 env.PORT ??= '3000';
 env.PUBLIC_URL ??= `http://${env.HOST}:${env.PORT}`;
 env.TEST_BILLING ??= '1';
