@@ -19,6 +19,8 @@ export const requestPermissionsAsync = jest.fn(
 export const setNotificationHandler = jest.fn();
 export const setNotificationChannelAsync = jest.fn(async () => null);
 export const dismissAllNotificationsAsync = jest.fn(async () => {});
+export const dismissNotificationAsync = jest.fn(async () => {});
+export const getPresentedNotificationsAsync = jest.fn(async () => []);
 
 export const scheduleNotificationAsync = jest.fn(async (request) => {
   const identifier = request.identifier ?? randomUUID();
