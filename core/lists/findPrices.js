@@ -1,3 +1,4 @@
+import { decimalMarkOf } from '../money/format.js';
 import { marksInText } from '../money/marks.js';
 
 const UNITS = {
@@ -23,15 +24,18 @@ export const unitOf = (word) => UNIT_TESTS.find(([, test]) => test.test(word))?.
 
 const LETTER = 'a-zà-öø-žа-я';
 const NUMBER = "(?:\\d+(?:[.,']\\d+)*|[.,]\\d+)";
-// Spaces group thousands only beside a currency: "1 299,90 €".
-const SPACED = `(?:[1-9]\\d{0,2}(?: \\d{3})+(?:[.,]\\d{1,2})?(?![\\d${LETTER}])|${NUMBER})`;
-const SCALED = `${SPACED}(?:k(?![${LETTER}])|万)?(?:[.,]--?(?!\\d))?`;
+const SCALE = `(?:k(?![${LETTER}])|万)?(?:[.,]--?(?!\\d))?`;
+// A space may group thousands, "1 299,90 €", or part two numbers, "$12 100% wool", "size 38 120 €".
+const SPACED = '[1-9]\\d{0,2}(?: \\d{3})+(?:[.,]\\d{1,2})?';
+const AFTER_MARK = `(?:${SPACED}(?=$|[),;]| -)|${NUMBER})${SCALE}`;
+const NUMBERED = String.raw`size|sz|größe|taille|no|nr|number|qty|quantity|count|step|part|day|week|version|v|grit|colou?r|shade|pattern|simplicity|mccall'?s|butterick|burda|waist|bust|hips?|inseam|length|width|height|due|by|at|on|x`;
 
 const HEDGE = /(?:[~≈]|\b(?:about|around|approx\.?|roughly|est\.?|ca\.)) ?$/i;
 const FORMER = /\b(?:was|originally|normally|usually|retail|rrp|msrp|instead of|worth|from) $/i;
+const SURCHARGE = /^ (?:for |in )?(?:shipping|postage|delivery|s&h|tax|versand)\b/i;
 const MINUS = /(?:^|[\s:(=])-$/;
 const QUANTITY_BEFORE = RegExp(
-  `(?<![\\d.,/${LETTER}])(${QUANTITY})(?: ?(?:${UNIT})\\.?)? ?(?:[x×*@]|\\bat) ?$`,
+  `(?<![\\d.,/${LETTER}])(${QUANTITY})(?: ?(?:${UNIT})\\.?)? ?(?:[x×*@à]|\\bat) ?$`,
   'i'
 );
 const QUANTITY_AFTER = RegExp(`^ ?[x×*] ?(${QUANTITY})(?: ?(?:${UNIT}))?(?![\\d${LETTER}])`, 'i');
@@ -39,34 +43,40 @@ const PER = RegExp(`^ ?(?:(?:/ ?|per |an? |pro )(${UNIT})|(each|ea|apiece))\\.?(
 
 // With no currency beside it, a number is a price only where nothing else makes sense.
 const BARE_END = `(${NUMBER}(?: ?[-+] ?${NUMBER})*)(?= *(?:\\([^()]*\\))? *$)`;
-const AFTER_SEPARATOR = RegExp(`(?<=(?:[:,] |:(?<!\\d:)|[=\\t]| -|\\.\\.|…) {0,3}~?)${BARE_END}`);
+const AFTER_SEPARATOR = RegExp(`(?<=(?:: |:(?<!\\d:)|[=\\t]| -|\\.\\.|…) {0,3}~?)${BARE_END}`);
 const WITH_CENTS = /(?<=^|[\s(~×*@]|\d ?x)(\d[\d.,]*[.,]\d\d)(?=\)?\s*$| ?[x×*] ?\d+$| - )/;
 const LAST_WORD = RegExp(`(?<= )${BARE_END}`);
-const NOT_A_PRICE =
-  /\b(?:size|sz|größe|taille|no|nr|number|qty|quantity|count|step|part|day|week|version|v|grit|colou?r|shade|pattern|simplicity|mccall'?s|butterick|burda|waist|bust|hips?|inseam|length|width|height|due|by|at|on|x)[\s.:#=-]*$/i;
+const NOT_A_PRICE = RegExp(`\\b(?:${NUMBERED})[\\s.:#=-]*$`, 'i');
+
+function markedPricePattern(currency, decimalMark) {
+  const all = marksInText(currency);
+  const marks = all.join('|').replace(/\$/g, '\\$');
+  const codes = all.filter((mark) => /^[a-z]{3}$/.test(mark)).join('|');
+  const before = `(?:(?<![${LETTER}])|(?![${LETTER}]))(?:${marks})(?:(?<=[a-z])\\.)? ?`;
+  const after = ` ?(?:${marks})(?:(?<![${LETTER}])|(?![${LETTER}]))`;
+  const spacedHere = decimalMark === ',' ? `(?<!\\b(?:${NUMBERED})\\.? )` : '(?<=^|[:=(\\t-] ?)';
+  const figure = `(?:${spacedHere}${SPACED}|${NUMBER})${SCALE}`;
+  const range = `(?:(?:[-~]| to )(?:${before})?${AFTER_MARK}(?! ?(?:${UNIT})\\b))?`;
+  const forms = [
+    `\\d+€\\d\\d(?![\\d.,])`,
+    `${before}-?${AFTER_MARK}${range}(?: ?(?:${codes})\\b)?`,
+    // In "size 38 $20" the sign belongs to the number that follows it.
+    `(?<![\\d.,${LETTER}])(?:${NUMBER}-)?${figure}${after}(?!\\d| of )(?:-${figure}${after})?`,
+    `\\b\\d+(?:¢| cents\\b${currency === 'GBP' ? '|p\\b' : ''})`,
+  ];
+  return RegExp(forms.join('|'), 'gi');
+}
 
 const patterns = new Map();
 
-function markedPricePattern(currency) {
-  if (!patterns.has(currency)) {
-    const marks = marksInText(currency).join('|').replace(/\$/g, '\\$');
-    const before = `(?:(?<![${LETTER}])|(?![${LETTER}]))(?:${marks})(?:(?<=[a-z])\\.)? ?`;
-    const after = ` ?(?:${marks})(?:(?<![${LETTER}])|(?![${LETTER}]))`;
-    const code = `(?: ?(?:${marksInText(currency)
-      .filter((mark) => /^[a-z]{3}$/.test(mark))
-      .join('|')})\\b)?`;
-    const range = `(?:(?:[-~]| to )(?:${before})?${SCALED}(?! ?(?:${UNIT})\\b))?`;
-    const cents = `¢| cents\\b${currency === 'GBP' ? '|p\\b' : ''}`;
-    const forms = [
-      `\\d+€\\d\\d(?![\\d.,])`,
-      `${before}-?${SCALED}${range}${code}`,
-      // In "size 38 $20" the sign belongs to the number that follows it.
-      `(?<![\\d.,${LETTER}])(?:${NUMBER}-)?${SCALED}${after}(?!\\d| of )(?:-${SCALED}${after})?`,
-      `\\b\\d+(?:${cents})`,
-    ];
-    patterns.set(currency, RegExp(forms.join('|'), 'gi'));
-  }
-  return patterns.get(currency);
+function markedPrices(text, { currency, locale }) {
+  const key = `${currency} ${locale}`;
+  if (!patterns.has(key)) patterns.set(key, markedPricePattern(currency, decimalMarkOf(locale)));
+  const pattern = patterns.get(key);
+  // `matchAll` would copy this long pattern for every line.
+  const matches = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
 }
 
 function barePrice(text, bareCosts) {
@@ -87,9 +97,10 @@ function describe(match, text, earliest) {
     price.figure = `-${price.figure}`;
     price.start -= 1;
   }
-  price.isFormer = FORMER.test(lead());
+  price.isFormer = FORMER.test(lead()) || /^ ?(?:->|→)/.test(text.slice(price.end));
   price.start -= HEDGE.exec(lead())?.[0].length ?? 0;
 
+  if (/\bje $/i.test(lead())) Object.assign(price, { per: 'each', start: price.start - 3 });
   const per = PER.exec(text.slice(price.end));
   if (per) {
     price.per = unitOf(per[1] ?? per[2]);
@@ -100,7 +111,8 @@ function describe(match, text, earliest) {
   if (after) price.end += after[0].length;
   if (before) price.start -= before[0].length;
   price.quantity = (after || before)?.[1];
-  price.end += /^(?:-?ish\b|\?+)/.exec(text.slice(price.end))?.[0].length ?? 0;
+  const trailer = /\+ ?$/.test(lead()) ? SURCHARGE : /^(?:-?ish\b|\?+)/;
+  price.end += trailer.exec(text.slice(price.end))?.[0].length ?? 0;
   return price;
 }
 
@@ -108,11 +120,11 @@ function describe(match, text, earliest) {
  * Every price in a line, as `{figure, start, end, quantity?, per?, isFormer}`.
  * `bareCosts` also takes a plain last number, for lists that are written "Wig 25".
  */
-export function findPrices(text, { currency, bareCosts = false }) {
+export function findPrices(text, options) {
   if (!/\d/.test(text)) return [];
-  const marked = [...text.matchAll(markedPricePattern(currency))];
+  const marked = markedPrices(text, options);
   const prices = [];
-  for (const match of marked.length ? marked : barePrice(text, bareCosts)) {
+  for (const match of marked.length ? marked : barePrice(text, options.bareCosts)) {
     const earliest = prices.at(-1)?.end ?? 0;
     if (match.index >= earliest) prices.push(describe(match, text, earliest));
   }

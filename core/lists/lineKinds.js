@@ -10,18 +10,26 @@ const TOTAL = RegExp(
   'i'
 );
 const BUDGET = /^(?:(?:total|my|max|max\.|overall) )?budget$/i;
-const NOT_A_TASK =
-  /^(?:remaining(?: budget)?|(?:budget )?(?:left(?: over| to spend)?|remaining)|balance|difference|(?:over|under) budget|average|(?:total )?(?:time|hours)(?: (?:spent|taken|worked))?|deadline|character|series|convention|event|edit|tl;?dr|notes?|source|page \d+(?: of \d+)?|(?:generated|exported|printed|last updated)\b.*)$/i;
+const OTHER_FIGURE =
+  /^(?:remaining(?: budget)?|(?:budget |still )?(?:left(?: over)?|remaining)(?: to (?:spend|buy|pay))?|balance|difference|(?:over|under) budget|average|(?:total )?(?:time|hours)(?: (?:spent|taken|worked))?)$/i;
+const REMARK =
+  /^(?:(?:deadline|character|series|convention|event|edit|tl;?dr|notes?|source): ?\S|page \d+(?: of \d+)?$|(?:generated|exported|printed|last updated)(?::| on| by| at| from| \d))/i;
 
 const labelOf = (text) => withoutEmphasis(text).replace(/[\s:：.!]+$/, '');
 
 /** 'total', 'budget' or 'aside' for a row that speaks about the plan instead of being a task. */
 export function kindOfLabel(text) {
+  if (text.length > 80) return null;
   const label = labelOf(text);
-  if (label.length > 80) return null;
   if (BUDGET.test(label)) return 'budget';
-  if (NOT_A_TASK.test(label)) return 'aside';
+  if (OTHER_FIGURE.test(label)) return 'aside';
   return TOTAL.test(label) ? 'total' : null;
+}
+
+/** "Time: 40 hours" and "Edit: typo" speak about the plan too. */
+export function isRemark(text) {
+  const [lead, rest] = text.slice(0, 200).split(/:| - /);
+  return REMARK.test(text) || Boolean(rest?.trim() && kindOfLabel(lead));
 }
 
 const DECORATED = /^(?:#{1,6} |={2,}|-{2,} ?(?=\p{L})|[【<]|\[(?![ xX✓✔]?\])(?=[^\]]*\]$))/u;
@@ -31,10 +39,10 @@ export const isRule = (line) => /^(?:[-=_*~#—─━+.•]\s*){3,}$|^```\w*$|^[
 export const isMarkedHeading = (line) => DECORATED.test(line) || BOLD.test(line);
 export const isShouted = (text) => /\p{Lu}{3}/u.test(text) && !/[\p{Ll}\d]/u.test(text);
 export const headingText = (text) =>
-  labelOf(text.replace(/^[#=\-[【<\s]+/, '')).replace(/[#=\-\]】>\s:]+$/, '');
+  labelOf(text.slice(0, 300).replace(/^[#=\-[【<\s]+/, '')).replace(/[#=\-\]】>\s:]+$/, '');
 
 const PLAN_WORDS =
-  'cosplay|costume|build|costs?|prices?|breakdown|budget|expenses|spending|shopping|check ?list|list|to-? ?do|plan|tracker|tasks?|items?|materials|supplies|kosten|liste';
+  'cosplay|costume|build|costs?|prices?|breakdown|budget|expenses|spending|shopping|check ?list|list|to-? ?do|plan|tracker|tasks?|items?|materials|supplies|kosten(?:aufstellung)?|liste';
 const NAMES_A_PLAN =
   /\b(?:cosplay|costume|breakdown|budget|expenses|costs|check ?list|list|to-? ?do|tracker|plan)$/i;
 const PLAN_TAIL = RegExp(`(?:(?:^|[\\s\\-–—:|]+)(?:${PLAN_WORDS}))+$`, 'i');

@@ -32,8 +32,9 @@ export function stripMarkup(line) {
   const linked = takeLink(line.trim());
   const plain = withoutEmphasis(linked.text);
   const unbulleted = plain.replace(BULLET, '');
-  const ticked = TICKED.test(unbulleted) || STRUCK.test(unbulleted);
-  const text = unbulleted.replace(TICKED, '').replace(UNTICKED, '').replace(STRUCK, '$1');
+  const unboxed = unbulleted.replace(UNTICKED, '');
+  const ticked = TICKED.test(unbulleted) || STRUCK.test(unboxed);
+  const text = unboxed.replace(TICKED, '').replace(STRUCK, '$1');
   const hasBox = text !== unbulleted;
   return { text: withoutEmphasis(text), link: linked.link, ticked, hasBox, isItem: text !== plain };
 }

@@ -1,22 +1,19 @@
 import { toMils } from '../money/mils.js';
-import { isMarkedHeading, isShouted, kindOfLabel, namesAPlan } from './lineKinds.js';
+import { isMarkedHeading, isRemark, isShouted, kindOfLabel, namesAPlan } from './lineKinds.js';
 
 // What a line is, judged by its own words and by the lines around it.
 
 const isTaskLike = (entry) => Boolean(entry) && !entry.label;
 const hasOwnFacts = (entry) => entry.isPriced || entry.hasBox || entry.task.link;
 
-function isProse({ text, isItem, isPriced }) {
+const CHATTER = /^(?:hi|hey|hello|here|thanks|thank you|hope|this is|i)\b/i;
+const SUMMING_UP = /^(?:all in|in total|overall|altogether)\b|^(?:i|we)\b.*\b(?:total|altogether)\b/i;
+
+function kindOfProse({ text, isItem, isPriced }) {
   const words = text.split(' ').length;
-  if (isItem || words < 4) return false;
-  if (isPriced)
-    return (
-      words >= 10 &&
-      /^(?:i|we|all in|in total|overall)\b.*\btotal|^(?:all in|in total|overall)\b/i.test(text)
-    );
-  return (
-    words >= 16 || /^(?:hi|hey|hello|here|thanks|thank you|hope|this is|i|i'm|i’m)\b/i.test(text)
-  );
+  if (isItem || words < 4) return null;
+  if (isPriced) return SUMMING_UP.test(text) ? 'total' : null;
+  return words >= 16 || CHATTER.test(text) ? 'aside' : null;
 }
 
 /** The lines that hang under this one: indented further, or bulleted when it is not. */
@@ -48,6 +45,7 @@ function isHeading(entries, index, style) {
   if (next.isItem) return entry.opensBlock || !style.mixesBullets;
   if (isShouted(entry.text) && !isShouted(next.task.title)) return true;
   if (index === 0 && (namesAPlan(entry.text) || (next.opensBlock && style.priced))) return true;
+  if (entry.opensBlock && next.opensBlock) return next.isPriced && style.hasBlocks;
   return style.titledBlocks && entry.opensBlock && !next.opensBlock;
 }
 
@@ -57,6 +55,7 @@ function styleOf(entries) {
   const plain = (entry) => entry && !entry.isItem && !entry.label && !entry.isMarked;
   return {
     priced: entries.filter((entry) => entry.isPriced).length * 2 >= entries.length,
+    hasBlocks: entries.some((entry) => entry.isPriced && !entry.opensBlock),
     titledBlocks: titled.length >= 2 && titled.length * 2 > openers.length,
     mixesBullets: entries.some((entry, at) => at > 1 && plain(entry) && plain(entries[at - 1])),
   };
@@ -65,19 +64,20 @@ function styleOf(entries) {
 function labelOf({ task, text, isPriced, hasBox }) {
   if (hasBox) return null;
   if (isPriced) return task.title ? kindOfLabel(task.title) : 'total';
-  // "Time: 40 hours" and "Total: unknown" speak about the plan too.
-  const [lead, rest] = text.split(/:| - /);
-  return rest?.trim() && kindOfLabel(lead) ? 'aside' : null;
+  return isRemark(text) ? 'aside' : null;
 }
 
 /** Sets `kind` on each entry. */
 export function markKinds(entries) {
   for (const entry of entries) {
-    entry.label = labelOf(entry) ?? (isProse(entry) ? 'aside' : null);
+    entry.label = labelOf(entry) ?? kindOfProse(entry);
     entry.isMarked = entry.underlined || isMarkedHeading(entry.source);
   }
   const style = styleOf(entries);
   entries.forEach((entry, index) => {
     entry.kind = entry.label ?? (isHeading(entries, index, style) ? 'heading' : 'task');
+    // A heading that is known only by what hangs under it ends where that does.
+    const isByShape = entry.kind === 'heading' && !entry.isMarked && (entry.isPriced || entry.isItem);
+    entry.reach = (isByShape && childrenOf(entries, index).length) || Infinity;
   });
 }

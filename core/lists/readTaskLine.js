@@ -29,13 +29,20 @@ function cutOut(text, spans) {
 function tidy(text) {
   const parts = text
     .replace(RegExp(`[(\\[][\\s${CUT}=]*[)\\]]`, 'g'), CUT)
-    .replace(RegExp(`\\b(?:for|at|costs?|price|total):? ?(?=${CUT})`, 'gi'), '')
+    .replace(RegExp(`(?:->|→) ?(?=${CUT})|\\b(?:(?:\\d+ )?for|at|costs?|price|total):? ?(?=${CUT})`, 'gi'), '')
     .replace(RegExp(`(?<=${CUT}) ?(?:total\\b|for |[.!]$)`, 'gi'), '')
     .split(CUT);
   return parts
     .map((part) => part.replace(/\s+/g, ' ').replace(EDGES, ''))
     .filter(Boolean)
-    .join(' ');
+    .reduce((title, part) => `${title}${/^[()]/.test(part) ? ' ' : ', '}${part}`, '')
+    .replace(/^,? /, '');
+}
+
+ /** How a cost was worked out, "3 yd x $5", is worth having in the shop. */
+function workingOf(text, spans) {
+  const working = spans.length > 0 ? text.slice(spans[0][0], spans.at(-1)[1]) : '';
+  return /\d[^\d.,' ].*\d|\d \D.*\d|\/|each/.test(working) ? text : '';
 }
 
 function unread(line) {
@@ -65,7 +72,8 @@ export function readLineParts(line, options) {
     status: status ?? openingStatus(type),
     link,
   };
-  return { task, price, text, isPriced, hasStatus: Boolean(status), ...markup };
+  const working = workingOf(text, price?.spans ?? []);
+  return { task, price, working, text, isPriced, hasStatus: Boolean(status), ...markup };
 }
 
 /** "Contacts $22" → a task to buy. A line that cannot be read for sure has a `message`. */

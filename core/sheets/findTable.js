@@ -13,11 +13,19 @@ const MARKDOWN_RULE = /^:?-+:?$/;
 function cleanCells(data, delimiter) {
   const cells = data.map((cell) => withoutFormulaGuard(cell.trim()));
   while (cells.at(-1) === '') cells.pop();
+  if (/^```\w*$/.test(cells[0])) return [];
   if (delimiter !== '|') return cells;
   const isRule = cells.some(Boolean) && cells.every((cell) => !cell || MARKDOWN_RULE.test(cell));
   return isRule && cells.length > 1
     ? []
     : cells.map((cell) => withoutEmphasis(cell.slice(0, 3000)));
+}
+
+/** People who type a sheet by hand put a space before a quoted cell, which would unquote it. */
+function withTightQuotes(text, delimiter) {
+  if (!',;'.includes(delimiter) || text.includes('""')) return text;
+  const spaced = RegExp(`${delimiter} {1,8}"(?=[^",;\\n][^"]*" *(?:${delimiter}|$))`, 'gm');
+  return text.replace(spaced, `${delimiter}"`);
 }
 
 /** The rows that hold anything, as `{line, cells}`, and the row of a broken quotation if any. */
@@ -32,20 +40,13 @@ function parse(text, delimiter, { limit, quoteChar = '"' }) {
     if (cells.length > 0) records.push({ line, cells });
     if (records.length > limit) parser.abort();
   }
-  // People who type a sheet by hand put a space before a quoted cell.
-  const tight =
-    delimiter === '\t'
-      ? text
-      : text.replace(/([,;]) {1,8}"(?=[^",;\n][^"]{0,2100}" *(?:[,;\n]|$))/g, (all, mark) =>
-          mark === delimiter && !text.includes('""') ? `${mark}"` : all
-        );
-  Papa.parse(tight, { delimiter, newline: '\n', quoteChar, step });
+  Papa.parse(withTightQuotes(text, delimiter), { delimiter, newline: '\n', quoteChar, step });
   return { records, openQuoteLine };
 }
 
 function headingScore({ cells }) {
   const filled = cells.slice(0, MAX_COLUMNS).filter(Boolean);
-  if (filled.length < 2 || filled.some(looksLikeAmount)) return 0;
+  if (filled.length < 2 || filled.some((cell) => cell.length > 80 || looksLikeAmount(cell))) return 0;
   const fields = new Set(filled.map((cell) => readHeading(cell).field).filter(Boolean));
   return fields.size >= 2 || fields.has('title') || fields.has('cost') || fields.has('price')
     ? fields.size
@@ -60,6 +61,12 @@ function findHeader(records) {
   return score >= 2 || (score === 1 && at === 0) ? { at, score } : { at: -1, score: 0 };
 }
 
+/** Prose puts a space after a comma, and a price has a digit on both sides of one. */
+function hasCommasOfItsOwn(sample) {
+  const lines = sample.replace(/"[^"]*"/g, 'text').split('\n').filter((line) => line.includes(','));
+  return lines.filter((line) => /, |^[^,]*\d,[\d-]/.test(line)).length * 2 >= lines.length;
+}
+
 /** With no headings to go by, most rows must be split, and commas must not be a list's own. */
 function isGrid(records, delimiter, sample) {
   const split = records.filter(
@@ -69,8 +76,7 @@ function isGrid(records, delimiter, sample) {
   if (split.length < records.length * 0.6 || split.length === 0) return false;
   if (delimiter === '\t') return true;
   if (records.length < 2) return false;
-  if (delimiter === ',' && (/, /.test(sample.replace(/"[^"]*"/g, '')) || !/\D,|,\D/.test(sample)))
-    return false;
+  if (delimiter === ',' && hasCommasOfItsOwn(sample)) return false;
   return split.filter(({ cells }) => cells.some(looksLikeAmount)).length * 2 >= split.length;
 }
 

@@ -16,12 +16,12 @@ export function decimalMarkIn(amounts, locale) {
   return marks.size === 1 ? [...marks][0] : decimalMarkOf(locale);
 }
 
+// Spreadsheets save a formula's result with binary noise, 16.080000000000002, or as 4.8E+01.
+const COMPUTED = /^\d{1,9}(?:[.,]\d{9,}|[.,]\d+E[+-]?\d\d?|E[+-]\d\d?)$/i;
+const asTyped = (text) => Number(text.replace(',', '.')).toFixed(6);
+
 function readCell(text, mark, options) {
-  // Spreadsheets save the result of a formula with binary noise: 16.080000000000002.
-  const tidy = text.slice(0, 200).replace(/^\d+[.,]\d{9,}$/, (long) => {
-    const rounded = Number(long.replace(',', '.')).toPrecision(12);
-    return String(Number(Number(rounded).toFixed(8))).replace(/\.\d{3}$/, '$&0');
-  });
+  const tidy = text.slice(0, 200).replace(COMPUTED, asTyped);
   const needsMark = mark && /^[\d.,' ]+$/.test(tidy) && currenciesOfMark(mark).length > 0;
   const read = readAmount(needsMark ? `${tidy} ${mark}` : tidy, options);
   if (read.code !== 'not_an_amount') return read;

@@ -1,4 +1,4 @@
-import { headingText, isShouted, kindOfLabel, withoutPlanWords } from '../lists/lineKinds.js';
+import { headingText, isRemark, isShouted, kindOfLabel, withoutPlanWords } from '../lists/lineKinds.js';
 import { dayOrderOf } from '../lists/readDay.js';
 import { BLANK_TASK, textProblems } from '../lists/rows.js';
 import { toMils } from '../money/mils.js';
@@ -41,7 +41,7 @@ function kindOf(cells, byField, sheet) {
   if (label) return label;
   if (!byField.title && COST_FIELDS.some((field) => byField[field] === first)) return 'total';
   if (others.length > 0) return 'task';
-  if (first.startsWith('#') || kindOfLabel(first.split(':')[0]) === 'aside') return 'aside';
+  if (first.startsWith('#') || isRemark(first)) return 'aside';
   const isLabel = /:$/.test(first) || (isShouted(first) && !sheet.isAllShouted);
   return byField.piece || (isLabel && !sheet.hasPieces) ? 'heading' : 'task';
 }

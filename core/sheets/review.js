@@ -41,7 +41,7 @@ function sumsByRow(rows) {
     if (row.kind === 'heading') [heading, section] = [row, 0];
     if (isTask(row)) {
       [soFar, sinceTotal, section] = [soFar, sinceTotal, section].map((sum) => sum + costOf(row));
-      if (heading) sums.set(heading, [section]);
+      if (heading && row.task.piece) sums.set(heading, [section]);
     }
     if (row.kind === 'total') {
       const isOverall = soFar === 0 || (soFar === everything && !/sub|zwischen/i.test(row.text));

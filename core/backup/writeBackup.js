@@ -1,0 +1,72 @@
+import { Zip, ZipPassThrough, strToU8 } from 'fflate';
+import { KINDS } from '../records/kinds.js';
+import {
+  BackupError,
+  CHECKSUMS_FILE,
+  FORMAT,
+  MAX_BACKUP_BYTES,
+  MAX_PICTURES,
+  RECORDS_FILE,
+  VERSION,
+  pictureFile,
+  pictureKeysIn,
+} from './format.js';
+
+/** Everything in the stash but other people's projects, which are theirs to keep. */
+export function ownRecords(stash) {
+  const records = Object.fromEntries(KINDS.map((kind) => [kind, stash.list(kind)]));
+  const project = records.project.filter(({ ownerId }) => !ownerId || ownerId === stash.ownerId());
+  return { ...records, project, task: project.flatMap(({ id }) => stash.tasksOf(id)) };
+}
+
+function startArchive(write, now) {
+  const chunks = [];
+  const checksums = {};
+  let size = 0;
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  async function flush() {
+    for (const chunk of chunks.splice(0)) {
+      size += chunk.length;
+      if (size > MAX_BACKUP_BYTES) throw new BackupError('too_big');
+      await write(chunk);
+    }
+  }
+  function add(name, bytes) {
+    const entry = Object.assign(new ZipPassThrough(name), { mtime: now });
+    zip.add(entry);
+    entry.push(bytes, true);
+    checksums[name] = entry.crc;
+    return flush();
+  }
+  async function end() {
+    await add(CHECKSUMS_FILE, strToU8(JSON.stringify(checksums)));
+    zip.end();
+    await flush();
+    return size;
+  }
+  return { add, end };
+}
+
+/**
+ * Streams a backup to `write(bytes)`, holding one picture at a time. `readPicture(key)` gives its
+ * bytes, or null if it cannot be had. `onProgress(done, total)` may throw to stop.
+ */
+export async function writeBackup({ records, ownerId, now, readPicture, write, onProgress }) {
+  const keys = pictureKeysIn(records);
+  if (keys.length > MAX_PICTURES) throw new BackupError('too_big');
+  const archive = startArchive(write, now);
+  const contents = { format: FORMAT, version: VERSION, createdAt: now.toISOString(), ownerId };
+  await archive.add(RECORDS_FILE, strToU8(JSON.stringify({ ...contents, records })));
+
+  let missingPictures = 0;
+  for (const [index, key] of keys.entries()) {
+    await onProgress?.(index, keys.length);
+    const bytes = await readPicture(key);
+    if (bytes) await archive.add(pictureFile(key), bytes);
+    else missingPictures += 1;
+  }
+  return { bytes: await archive.end(), missingPictures };
+}
