@@ -1,0 +1,15 @@
+import { t } from '../../utils/i18n';
+import { Button } from '../ui/Button';
+
+/** The foot of a paged list. Scrolling loads the next page, and this is there for when that fails. */
+export function MorePages({ query, onPress }) {
+  if (!query.hasNextPage) return null;
+  return (
+    <Button
+      kind="plain"
+      title={t('feed.older')}
+      busy={query.isFetchingNextPage}
+      onPress={onPress}
+    />
+  );
+}

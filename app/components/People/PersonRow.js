@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { navigationRef } from '../../navigation/navigationRef';
+import { t } from '../../utils/i18n';
+import { Card } from '../ui/Card';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
+import { Avatar } from './Avatar';
+
+export const openPerson = ({ id }) => navigationRef.navigate('Person', { userId: id });
+
+/** An avatar beside a name. Without a `person`, `title` and `detail` say what is known. */
+export function PersonName({ person, title, detail, size = 52, large }) {
+  return (
+    <>
+      <Avatar person={person} size={size} />
+      <View className="flex-1">
+        <Text variant={large ? 'heading' : 'strong'} numberOfLines={large ? 2 : 1}>
+          {title ?? person.displayName}
+        </Text>
+        <Text variant="small" tone="quiet" numberOfLines={2}>
+          {detail ?? t('people.handle', { username: person.username })}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+/** `end` stands beside the name, and children go below it. */
+export function PersonRow({ end, children, onPress, ...name }) {
+  const Frame = onPress ? Tap : View;
+  return (
+    <Card small className="mb-2 gap-2.5">
+      <View className="flex-row items-center gap-2">
+        <Frame className="flex-1 flex-row items-center gap-3" onPress={onPress}>
+          <PersonName {...name} />
+        </Frame>
+        {end}
+      </View>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
+import { EMPTY_CIRCLE } from '../../core/friends/circle.js';
+import { remember } from '../../core/remember.js';
+import { circleQuery } from '../store/people';
+import { useSession } from '../store/session';
+import { locale } from '../utils/format';
+
+// The server announces every change, so a newly drawn row need not ask again.
+const FRESH_MS = 30_000;
+
+const collator = new Intl.Collator(locale);
+const byName = remember((people) =>
+  [...people].sort((a, b) => collator.compare(a.displayName, b.displayName))
+);
+
+/** `friends` are people in name order, `circle` adds requests and blocks. Both are empty for a guest. */
+export function useFriends() {
+  const myId = useSession((session) => session.user?.id);
+  const query = useQuery({ ...circleQuery, enabled: Boolean(myId), staleTime: FRESH_MS });
+  const circle = query.data ?? EMPTY_CIRCLE;
+  return { friends: byName(circle.friends), circle, myId, query };
+}

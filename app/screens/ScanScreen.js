@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { CodeSwitch } from '../components/Profile/CodeSwitch';
+import { CameraOff } from '../components/Scan/CameraOff';
+import { PasteLinkSheet } from '../components/Scan/PasteLinkSheet';
+import { ScanResult } from '../components/Scan/ScanResult';
+import { Viewfinder } from '../components/Scan/Viewfinder';
+import { Button } from '../components/ui/Button';
+import { openDialog } from '../components/ui/dialogs';
+import { HeaderBar } from '../components/ui/Header';
+import { IconButton } from '../components/ui/IconButton';
+import { SwitchRow } from '../components/ui/MenuRow';
+import { Screen } from '../components/ui/Screen';
+import { useCameraAccess } from '../hooks/useCameraAccess';
+import { useScanning } from '../hooks/useScanning';
+import { useStash } from '../hooks/useStash';
+import { t } from '../utils/i18n';
+
+const OtherWay = (props) => <Button small kind="outline" className="grow" {...props} />;
+
+export function ScanScreen({ navigation }) {
+  const { access, ask, fail } = useCameraAccess();
+  const scanning = useScanning();
+  const { result } = scanning;
+  const [torch, setTorch] = useState(false);
+  const metCount = useStash((stash) => stash.list('met').length);
+  const isOn = access === 'on';
+
+  const header = (
+    <HeaderBar>
+      <IconButton icon="x" label={t('common.close')} onPress={navigation.goBack} />
+      <CodeSwitch active="Scan" />
+      <IconButton
+        icon="zap"
+        kind={torch ? 'primary' : 'outline'}
+        label={t(torch ? 'scan.torchOff' : 'scan.torchOn')}
+        disabled={!isOn}
+        className={isOn ? 'opacity-100' : 'opacity-50'}
+        onPress={() => setTorch(!torch)}
+      />
+    </HeaderBar>
+  );
+  return (
+    <Screen header={header}>
+      <View className="flex-1 gap-3 px-4 pb-3 pt-1">
+        {isOn || access === 'asking' ? (
+          <Viewfinder
+            isOn={isOn}
+            hint={!result}
+            torch={torch}
+            onCode={scanning.onCameraCode}
+            onFail={fail}
+          />
+        ) : (
+          <CameraOff access={access} onRetry={ask} />
+        )}
+        <ScrollView className="max-h-[70%] grow-0">
+          <View className="gap-1">
+            {result && <ScanResult result={result} onClose={scanning.clear} />}
+            <SwitchRow
+              title={t('scan.addEveryone')}
+              value={scanning.asksEveryone}
+              onChange={scanning.setAsksEveryone}
+            />
+            <View className="flex-row flex-wrap gap-2">
+              <OtherWay
+                icon="image"
+                title={t('scan.picture')}
+                label={t('scan.pictureLabel')}
+                onPress={scanning.takePicture}
+              />
+              <OtherWay
+                icon="link"
+                title={t('scan.paste.button')}
+                label={t('scan.paste.title')}
+                onPress={() => openDialog(PasteLinkSheet, { onLink: scanning.take })}
+              />
+              <OtherWay
+                icon="users"
+                title={t('scan.met', { count: metCount })}
+                onPress={() => navigation.navigate('Met')}
+              />
+            </View>
+          </View>
+        </ScrollView>
+      </View>
+    </Screen>
+  );
+}
