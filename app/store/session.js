@@ -19,7 +19,7 @@ export const useSession = create(() => SIGNED_OUT);
 
 const signOutListeners = new Set();
 
-/** `listener(userId)` is awaited after a sign-out or a deletion, but not after a 401. */
+/** `listener(user)` is awaited after a sign-out or a deletion, but not after a 401. */
 export function onSignOut(listener) {
   signOutListeners.add(listener);
   return () => signOutListeners.delete(listener);
@@ -97,7 +97,7 @@ export async function refreshUser() {
 async function clearAccount() {
   const { user } = useSession.getState();
   api.authorize(null);
-  await Promise.allSettled([...signOutListeners].map(async (listener) => listener(user.id)));
+  await Promise.allSettled([...signOutListeners].map(async (listener) => listener(user)));
   await dropAccount();
 }
 
