@@ -1,1 +1,43 @@
-export function useAchievementWatch() {}
+import { useEffect, useState } from 'react';
+import { AchievementBadge } from '../components/Achievement/AchievementBadge';
+import { showCheer } from '../components/ui/toasts';
+import { createAchievements } from '../data/achievements.js';
+import { stash } from '../store/stash';
+import { useSync } from '../store/sync';
+import { t } from '../utils/i18n';
+import { useAfterTaps } from './useAfterTaps';
+
+// An account's first pull may be about to bring the very achievement that would be cheered.
+const isCatchingUp = ({ phase, caughtUp }) => !caughtUp && ['saved', 'waiting'].includes(phase);
+
+function cheer([first, ...more]) {
+  if (!first) return;
+  showCheer({
+    title: first.title,
+    text: t(`achievements.${more.length > 0 ? 'cheerWithMore' : 'cheer'}`, { count: more.length }),
+    art: <AchievementBadge achievement={first} size={48} />,
+  });
+}
+
+/** Only edits made here are checked, so a device that pulls them never cheers a second time. */
+export function useAchievementWatch() {
+  const [achievements] = useState(() => createAchievements(stash));
+  const checkSoon = useAfterTaps(() => achievements.unlockEarned(new Date()).then(cheer));
+
+  useEffect(() => {
+    let isOwed = false;
+    function checkIfOwed() {
+      if (!isOwed || isCatchingUp(useSync.getState())) return;
+      isOwed = false;
+      checkSoon();
+    }
+    const stops = [
+      stash.onSave(() => {
+        isOwed = true;
+        checkIfOwed();
+      }),
+      useSync.subscribe(checkIfOwed),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [checkSoon]);
+}

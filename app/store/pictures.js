@@ -1,8 +1,15 @@
 import { THUMB_SIDE } from '../../core/pictures.js';
-import { thumbNameOf } from '../data/pictureSweep.js';
+import {
+  COPY_GRACE_MS,
+  ORIGINAL_GRACE_MS,
+  sweepFolder,
+  thumbNameOf,
+} from '../data/pictureSweep.js';
 import { imageCopies, imageFiles } from '../device/imageFiles';
 import { toJpeg } from '../device/jpeg';
+import { keyValue } from '../device/storage';
 import { api } from './api';
+import { stash } from './stash';
 
 const THUMB_FORMAT = { longSide: THUMB_SIDE, quality: 0.75 };
 const DOWNLOAD_TIMEOUT_MS = 60_000;
@@ -37,4 +44,18 @@ export async function thumbUri(key) {
 /** The full picture's bytes, from this device or else from the server. */
 export async function pictureBytes(key) {
   return (await imageFiles.read(key)) ?? (await imageCopies.read(key)) ?? download(key);
+}
+
+/**
+ * Removes the files that nothing on this device has needed for a while, or `atOnce`. `onScreen`
+ * are the keys shown since launch, which covers open forms and friends' pictures.
+ */
+export async function sweepPictures({ onScreen = [], atOnce = false }) {
+  const inRecords = await stash.imageKeysInUse();
+  if (!inRecords) return;
+  const common = { inUse: new Set([...inRecords, ...onScreen]), keyValue, now: new Date() };
+  const sweep = (folder, marksKey, graceMs) =>
+    sweepFolder({ ...common, folder, marksKey, graceMs: atOnce ? 0 : graceMs });
+  await sweep(imageFiles, 'unused-pictures', ORIGINAL_GRACE_MS);
+  await sweep(imageCopies, 'unused-picture-copies', COPY_GRACE_MS);
 }

@@ -1,1 +1,5 @@
-export const referenceRoutes = [];
+import { ReferencesScreen } from '../../screens/ReferencesScreen';
+
+export const referenceRoutes = [
+  { name: 'References', path: 'references', screen: () => ReferencesScreen },
+];
