@@ -5,8 +5,11 @@ import { circleQuery } from '../store/people';
 import { useSession } from '../store/session';
 import { locale } from '../utils/format';
 
-// The server announces every change, so a newly drawn row need not ask again.
+// The server announces every change, so a newly drawn row need not ask again. An answer from an
+// earlier launch may have been stored before its last change.
+const LAUNCHED_AT = Date.now();
 const FRESH_MS = 30_000;
+const staleTime = ({ state }) => (state.dataUpdatedAt > LAUNCHED_AT ? FRESH_MS : 0);
 
 const collator = new Intl.Collator(locale);
 const byName = remember((people) =>
@@ -16,7 +19,7 @@ const byName = remember((people) =>
 /** `friends` are people in name order, `circle` adds requests and blocks. Both are empty for a guest. */
 export function useFriends() {
   const myId = useSession((session) => session.user?.id);
-  const query = useQuery({ ...circleQuery, enabled: Boolean(myId), staleTime: FRESH_MS });
+  const query = useQuery({ ...circleQuery, enabled: Boolean(myId), staleTime });
   const circle = query.data ?? EMPTY_CIRCLE;
   return { friends: byName(circle.friends), circle, myId, query };
 }
