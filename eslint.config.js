@@ -27,6 +27,7 @@ export default defineConfig([
   {
     files: ['*.js', '{server,scripts,e2e,bench,bin}/**', ...APP_CONFIG, ...TESTS],
     languageOptions: { globals: globals.node },
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   {
     // Playwright's fixtures are no React hooks, and must destructure their first argument.
