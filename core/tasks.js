@@ -11,3 +11,8 @@ export function withStatus(task, status, now) {
   const completedAt = status === 'done' ? (task.completedAt ?? now.toISOString()) : null;
   return { ...task, status, completedAt };
 }
+
+const NEXT_STATUS = { to_buy: 'ordered', to_make: 'in_progress', ordered: 'done', in_progress: 'done' };
+
+/** The usual step forward. A finished task has none. */
+export const nextStatus = (task) => NEXT_STATUS[task.status];

@@ -18,6 +18,8 @@ const SHEET = {
   animation: 'fade',
   contentStyle: { backgroundColor: 'transparent' },
 };
+// A reminder for one task, tapped while another is open, opens above it and loses no typing.
+const subjectOf = ({ params }) => params?.taskId ?? params?.projectId;
 const BROWSER_TITLE = { formatter: () => t('common.appName') };
 
 export function RootStack({ onReady }) {
@@ -43,7 +45,7 @@ export function RootStack({ onReady }) {
         {routes
           .filter((route) => route.beforeWelcome || !isNew)
           .map(({ name, screen, sheet }) => (
-            <Stack.Screen key={name} name={name} getComponent={screen} options={sheet && SHEET} />
+            <Stack.Screen key={name} name={name} getComponent={screen} getId={subjectOf} options={sheet && SHEET} />
           ))}
       </Stack.Navigator>
       <DialogHost />

@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { daysBetween } from '../../core/days';
-import { formatMoney } from '../../core/money/format';
+import { decimalMarkOf, formatMoney } from '../../core/money/format';
 import { t } from './i18n';
 
 export const locale = getLocales()[0].languageTag;
@@ -24,6 +24,7 @@ export const money = (mils, currency) => formatMoney(mils, currency, locale);
 export const shortMoney = (mils, currency) =>
   formatMoney(mils, currency, locale, { trimZeros: true });
 export const percent = (value) => t('common.percent', { value });
+export const decimal = (value) => String(value).replace('.', decimalMarkOf(locale));
 
 export const longDay = (day) => formatDay(day, 'long');
 export const shortDay = (day, today) =>

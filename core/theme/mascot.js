@@ -33,14 +33,14 @@ const NEEDLE =
 const LOOSE_THREAD =
   stroke('M88 72q10 4 16-10', '#E5696F', 3.4) + stroke('M32 72q-13 3-15-8t-9-5', '#E5696F', 3.4);
 const SPOOL = `
-<ellipse cx="60" cy="112" rx="34" ry="4" fill="#5E402B" opacity=".16"/>
-<rect x="30" y="24" width="60" height="72" rx="13" fill="#F58F92"/>
-<path d="M80 24a13 13 0 0 1 10 13v46a13 13 0 0 1-10 13q5-36 0-72Z" fill="#E5696F" opacity=".55"/>
-${stroke('M31 37q29 5 58-2M30.5 44q29 5 59-2M30.5 82q29 5 59-2M32 89q28 5 56-2', '#DE6269', 1.5)}
-<rect x="21" y="91" width="78" height="18" rx="9" fill="#C58F58"/>
-<rect x="21" y="91" width="78" height="12" rx="6" fill="#E3B47C"/>
-<rect x="21" y="12" width="78" height="19" rx="9.5" fill="#C58F58"/>
-<ellipse cx="60" cy="17.5" rx="38" ry="8" fill="#EBC28E"/>
+<ellipse cx="60" cy="111" rx="38" ry="6" fill="#5E402B" opacity=".16"/>
+<path d="M21 95v7a39 10 0 0 0 78 0v-7Z" fill="#C58F58"/>
+<ellipse cx="60" cy="95" rx="39" ry="10" fill="#EBC28E"/>
+<path d="M32 26q-5 33 0 66a28 7 0 0 0 56 0q5-33 0-66Z" fill="#F58F92"/>
+<path d="M88 26q5 33 0 66q-1 3-8 5q6-36 0-71Z" fill="#E5696F" opacity=".55"/>
+${stroke('M31.5 37q29 7 57-2M31 43q29 7 58-2M31.5 81q29 8 58-2M32 88q28 8 56.5-2', '#DE6269', 1.5)}
+<path d="M21 17v7a39 9 0 0 0 78 0v-7Z" fill="#C58F58"/>
+<ellipse cx="60" cy="17" rx="39" ry="8.5" fill="#EBC28E"/>
 <ellipse cx="60" cy="17" rx="8" ry="2.8" fill="#855E42"/>
 <ellipse cx="39" cy="69" rx="5" ry="3.2" fill="#FFC9C4"/>
 <ellipse cx="81" cy="69" rx="5" ry="3.2" fill="#FFC9C4"/>`;

@@ -7,6 +7,9 @@ const MARGINS_UNDER_BUTTON = { ...MARGINS, paddingBottom: 96 };
 const STAY_PUT = { disabled: true };
 const idOf = (item) => item.id;
 
+/** For `getItemType`, when a list mixes headings and rows. */
+export const typeOfRow = (item) => item.type;
+
 /** A FlashList with the usual margins. Rows bring their own bottom margin. */
 export function List({ onRefresh, underButton, ...props }) {
   return (

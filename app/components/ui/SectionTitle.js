@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -9,8 +10,9 @@ export function SectionTitle({ title, action, className = '' }) {
         {title}
       </Text>
       {action && (
-        <Tap className="shrink items-end justify-center" onPress={action.onPress}>
-          <Text variant="smallStrong" tone="accent-ink">
+        <Tap className="shrink flex-row items-center justify-end gap-1.5" onPress={action.onPress}>
+{action.icon && <Icon name={action.icon} size={15} tone="accent-ink" />}
+          <Text variant="smallStrong" tone="accent-ink" className="shrink">
             {action.title}
           </Text>
         </Tap>

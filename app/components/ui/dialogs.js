@@ -7,16 +7,23 @@ import { MenuRow } from './MenuRow';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-const useDialog = create(() => ({ dialog: null }));
-const close = () => useDialog.setState({ dialog: null });
+const useDialogs = create(() => ({ dialogs: [] }));
+let opened = 0;
 
 /** Opens `<Component {...props} onClose />`, a Sheet, above everything. */
 export function openDialog(Component, props) {
+  const key = String((opened += 1));
+  const close = () =>
+    useDialogs.setState(({ dialogs }) => ({ dialogs: dialogs.filter((d) => d.key !== key) }));
+  const dialog = <Component key={key} {...props} onClose={close} />;
   Keyboard.dismiss();
-  useDialog.setState({ dialog: <Component {...props} onClose={close} /> });
+  // A double tap must not stack the same dialog twice.
+  useDialogs.setState(({ dialogs }) =>
+    dialogs.at(-1)?.type === Component ? {} : { dialogs: [...dialogs, dialog] }
+  );
 }
 
-export const DialogHost = () => useDialog((state) => state.dialog);
+export const DialogHost = () => useDialogs((state) => state.dialogs);
 
 function Question({ title, text, yes, no = t('common.cancel'), danger, onAnswer, onClose }) {
   const answer = (agreed) => () => {

@@ -18,18 +18,19 @@ function present(part) {
   Toast.show({
     type: 'planner',
     props: showing,
-    visibilityTime: showing.note?.action ? DECIDING_MS : READING_MS,
+    visibilityTime: showing.note?.actions.length ? DECIDING_MS : READING_MS,
     onHide: () => (showing = {}),
   });
 }
 
-/** `action` is `{ title, onPress }`. */
-export function showToast(text, action) {
+/** Each action is `{ title, onPress }`. */
+export function showToast(text, ...actions) {
   AccessibilityInfo.announceForAccessibility(text);
-  present({ note: { text, action } });
+  present({ note: { text, actions: actions.filter(Boolean) } });
 }
 
-export const showUndo = (text, undo) => showToast(text, { title: t('common.undo'), onPress: undo });
+export const undoing = (undo) => ({ title: t('common.undo'), onPress: undo });
+export const showUndo = (text, undo) => showToast(text, undoing(undo));
 
 /** A celebration: `{ title, text, art }`, where `art` is an element. */
 export function showCheer(cheer) {
@@ -53,8 +54,8 @@ function Cheer({ title, text, art }) {
   );
 }
 
-function Note({ text, action }) {
-  const act = () => {
+function Note({ text, actions }) {
+  const act = (action) => {
     Toast.hide();
     action.onPress();
   };
@@ -63,13 +64,13 @@ function Note({ text, action }) {
       <Text variant="small" tone="page" numberOfLines={4} className="flex-1 py-2.5 pr-3">
         {text}
       </Text>
-      {action && (
-        <Tap className="justify-center px-3" onPress={act}>
+      {actions.map((action) => (
+        <Tap key={action.title} className="justify-center px-3" onPress={() => act(action)}>
           <Text variant="strong" tone="page" className="underline">
             {action.title}
           </Text>
         </Tap>
-      )}
+      ))}
     </View>
   );
 }

@@ -1,0 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { openProject } from '../../actions/projects';
+import { DeadlineBadge } from '../Project/DeadlineBadge';
+import { ProgressDial } from '../Project/ProgressDial';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+
+const BuildTile = memo(function BuildTile({ build }) {
+  const { character, series } = build.project;
+  return (
+    <Card
+      small
+      className="mr-2.5 min-h-[105px] w-[230px] grow flex-row items-center gap-2 pl-4"
+      onPress={() => openProject(build.project)}>
+      <View className="flex-1 gap-1.5">
+        <View>
+          <Text variant="name" numberOfLines={1}>
+            {character}
+          </Text>
+          {Boolean(series) && (
+            <Text variant="small" tone="quiet" numberOfLines={1}>
+              {series}
+            </Text>
+          )}
+        </View>
+        <DeadlineBadge build={build} />
+      </View>
+      <ProgressDial build={build} size={58} />
+    </Card>
+  );
+});
+
+const drawTile = ({ item }) => <BuildTile build={item} />;
+const projectIdOf = ({ project }) => project.id;
+const MARGINS = { paddingLeft: 16, paddingRight: 6 };
+const STAY_PUT = { disabled: true };
+
+export function BuildStrip({ builds }) {
+  return (
+    <View className="-mx-4">
+      <FlashList
+        horizontal
+        data={builds}
+        renderItem={drawTile}
+        keyExtractor={projectIdOf}
+        drawDistance={60}
+        maintainVisibleContentPosition={STAY_PUT}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={MARGINS}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import { SplitBar } from './SplitBar';
+
+/** Spending against the budget. Once the forecast passes the budget, a notch shows where it was. */
+export function BudgetBar({ purse, className }) {
+  const { budget, overBy, forecastOverBy, currency } = purse;
+  const { spent, toPay, forecast } = budget === null ? purse : purse.covered;
+  return (
+    <SplitBar
+      spent={spent}
+      toPay={toPay}
+      scale={Math.max(budget ?? 0, forecast)}
+      notch={forecastOverBy > 0 ? budget : undefined}
+      isOver={overBy > 0}
+      currency={currency}
+      className={className}
+    />
+  );
+}

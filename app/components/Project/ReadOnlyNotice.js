@@ -1,0 +1,16 @@
+import { explainProjectLimit } from '../../actions/projects';
+import { t } from '../../utils/i18n';
+import { Notice } from '../ui/Notice';
+
+export function ReadOnlyNotice({ reason }) {
+  if (!reason) return null;
+  const seePlans = { title: t('project.seePlans'), onPress: explainProjectLimit };
+  return (
+    <Notice
+      tone="warn"
+      icon={reason === 'locked' ? 'lock' : 'archive'}
+      text={t(`project.readOnlyBecause.${reason}`)}
+      action={reason === 'locked' ? seePlans : undefined}
+    />
+  );
+}

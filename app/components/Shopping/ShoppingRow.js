@@ -1,0 +1,67 @@
+import { openURL } from 'expo-linking';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { toMils } from '../../../core/money/mils';
+import { isDone } from '../../../core/tasks';
+import { setStatus } from '../../actions/tasks';
+import { useLiveTask } from '../../hooks/useLiveTask';
+import { useToday } from '../../hooks/useToday';
+import { money, nearDay } from '../../utils/format';
+import { t } from '../../utils/i18n';
+import { RowFrame } from '../Task/RowFrame';
+import { openDialog } from '../ui/dialogs';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { PriceSheet } from './PriceSheet';
+
+export const ShoppingRow = memo(function ShoppingRow({ task: listed }) {
+  const { task, project, readOnly } = useLiveTask(listed);
+  const today = useToday();
+  if (!project) return null;
+  const { currency } = project;
+  const { title } = task;
+  const mils = toMils(task.cost);
+  const facts = [task.piece, task.dueDate && nearDay(task.dueDate, today)].filter(Boolean);
+
+  const fixPrice = {
+    title: t('shopping.fixPrice'),
+    onPress: () => openDialog(PriceSheet, { task, currency }),
+  };
+  const buy = (_, status) => setStatus(task, status, fixPrice);
+  const buttons = (
+    <View className="flex-row items-center pr-1.5">
+      {Boolean(task.link) && (
+        <IconButton
+          kind="plain"
+          role="link"
+          icon="external-link"
+          label={t('shopping.shopFor', { title })}
+          onPress={() => openURL(task.link)}
+        />
+      )}
+      {!readOnly && (
+        <IconButton
+          kind={task.status === 'ordered' ? 'primary' : 'outline'}
+          icon="truck"
+          label={t('shopping.markOrdered', { title })}
+          onPress={() => buy(task, 'ordered')}
+        />
+      )}
+    </View>
+  );
+  return (
+    <RowFrame
+      task={task}
+      readOnly={readOnly}
+      onTick={() => (isDone(task) ? setStatus(task, 'to_buy') : buy(task, 'done'))}
+      onStatus={buy}
+      end={buttons}>
+      <Text variant="small" tone="quiet" numberOfLines={2}>
+        <Text variant="smallStrong" tone={mils > 0 ? 'ink' : 'quiet'}>
+          {mils > 0 ? money(mils, currency) : t('shopping.noPrice')}
+        </Text>
+        {facts.map((fact) => ` · ${fact}`).join('')}
+      </Text>
+    </RowFrame>
+  );
+});

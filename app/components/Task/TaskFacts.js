@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { daysBetween } from '../../../core/days';
+import { isLate } from '../../../core/planning/due';
+import { isDueAfterDeadline } from '../../../core/planning/pace';
+import { isDone } from '../../../core/tasks';
+import { TYPE_ICONS } from '../../constants/icons';
+import { useToday } from '../../hooks/useToday';
+import { nearDay } from '../../utils/format';
+import { t } from '../../utils/i18n';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+function dueFact(task, project, today) {
+  if (!task.dueDate || isDone(task)) return null;
+  if (isLate(task, today)) {
+    return { tone: 'danger', text: t('task.late', { count: daysBetween(task.dueDate, today) }) };
+  }
+  const day = nearDay(task.dueDate, today);
+  if (isDueAfterDeadline(task, project)) {
+    return { tone: 'warn', text: t('task.afterDeadline', { day }) };
+  }
+  return { tone: task.dueDate === today ? 'accent-ink' : 'quiet', text: day };
+}
+
+const DOT = ' · ';
+
+/** A row's quiet second line: the type, when it is due, and where it belongs. */
+export function TaskFacts({ task, project, place }) {
+  const due = dueFact(task, project, useToday());
+  return (
+    <View className="flex-row gap-1">
+      <View className="pt-[3px]">
+        <Icon name={TYPE_ICONS[task.type]} size={13} tone={task.type} />
+      </View>
+      <Text variant="small" tone="quiet" numberOfLines={2} className="flex-1">
+        <Text variant="smallStrong" tone={task.type}>
+          {t(`task.type.${task.type}`)}
+        </Text>
+        {due && DOT}
+        {due && (
+          <Text variant={due.tone === 'quiet' ? 'small' : 'smallStrong'} tone={due.tone}>
+            {due.text}
+          </Text>
+        )}
+        {place ? DOT + place : null}
+      </Text>
+    </View>
+  );
+}

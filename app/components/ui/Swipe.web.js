@@ -1,0 +1,2 @@
+// A browser keeps sideways swipes for its own history.
+export const Swipe = ({ children }) => children;

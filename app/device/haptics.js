@@ -1,0 +1,3 @@
+import { selectionAsync } from 'expo-haptics';
+
+export const tick = () => selectionAsync();

@@ -1,0 +1,2 @@
+// A browser can only buzz, which is too much for a tick.
+export function tick() {}
