@@ -12,7 +12,12 @@ export function withStatus(task, status, now) {
   return { ...task, status, completedAt };
 }
 
-const NEXT_STATUS = { to_buy: 'ordered', to_make: 'in_progress', ordered: 'done', in_progress: 'done' };
+const NEXT_STATUS = {
+  to_buy: 'ordered',
+  to_make: 'in_progress',
+  ordered: 'done',
+  in_progress: 'done',
+};
 
 /** The usual step forward. A finished task has none. */
 export const nextStatus = (task) => NEXT_STATUS[task.status];

@@ -62,7 +62,10 @@ export function duplicateProject({ id, character }) {
 
 function setArchived(project, archived) {
   const { undo } = stash.save([projectEdit({ ...project, archived })]);
-  showUndo(t(archived ? 'project.wasArchived' : 'project.wasUnarchived', { character: project.character }), undo);
+  showUndo(
+    t(archived ? 'project.wasArchived' : 'project.wasUnarchived', { character: project.character }),
+    undo
+  );
 }
 
 export const archiveProject = (project) => setArchived(project, true);

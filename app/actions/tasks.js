@@ -34,7 +34,8 @@ export function setStatus({ id }, status, ...more) {
   tick();
 }
 
-export const toggleDone = (task) => setStatus(task, isDone(task) ? openingStatus(task.type) : 'done');
+export const toggleDone = (task) =>
+  setStatus(task, isDone(task) ? openingStatus(task.type) : 'done');
 
 export const chooseStatus = (task) =>
   showMenu(

@@ -45,7 +45,13 @@ export function RootStack({ onReady }) {
         {routes
           .filter((route) => route.beforeWelcome || !isNew)
           .map(({ name, screen, sheet }) => (
-            <Stack.Screen key={name} name={name} getComponent={screen} getId={subjectOf} options={sheet && SHEET} />
+            <Stack.Screen
+              key={name}
+              name={name}
+              getComponent={screen}
+              getId={subjectOf}
+              options={sheet && SHEET}
+            />
           ))}
       </Stack.Navigator>
       <DialogHost />

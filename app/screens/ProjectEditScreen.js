@@ -69,7 +69,9 @@ function ProjectSheet({ project, navigation }) {
     <SheetScreen
       title={t(isNew ? 'project.new' : 'project.edit')}
       actions={
-        !isNew && <IconButton kind="plain" icon="trash-2" label={t('common.delete')} onPress={remove} />
+        !isNew && (
+          <IconButton kind="plain" icon="trash-2" label={t('common.delete')} onPress={remove} />
+        )
       }
       footer={<Button title={t('common.save')} onPress={save} />}>
       <FormText

@@ -28,7 +28,12 @@ function drawRow({ item: { task, project, summary } }) {
   if (task) return <ShoppingRow task={task} />;
   const { character, currency } = project;
   return (
-    <CountedHeading title={character} count={summary.total} mils={summary.toPay} currency={currency} />
+    <CountedHeading
+      title={character}
+      count={summary.total}
+      mils={summary.toPay}
+      currency={currency}
+    />
   );
 }
 

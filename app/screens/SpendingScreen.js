@@ -20,7 +20,11 @@ const section = (name, rows) => (rows.length === 0 ? [] : [{ id: name, type: 'ti
 function barRows(builds, by) {
   const shares = sharesOf(builds, by);
   const scale = shares[0]?.forecast;
-  return shares.map((share) => ({ id: `${by}:${share.key}`, type: 'bar', bar: { by, share, scale } }));
+  return shares.map((share) => ({
+    id: `${by}:${share.key}`,
+    type: 'bar',
+    bar: { by, share, scale },
+  }));
 }
 
 function spendingRows(builds) {

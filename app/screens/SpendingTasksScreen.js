@@ -23,7 +23,9 @@ export function SpendingTasksScreen({ route }) {
     <Screen header={<Header title={shareName(by, slice, tasks[0])} subtitle={subtitle} />}>
       <List
         data={tasks}
-        renderItem={({ item }) => <TaskRow task={item} stays place={projectId ? 'piece' : 'project'} />}
+        renderItem={({ item }) => (
+          <TaskRow task={item} stays place={projectId ? 'piece' : 'project'} />
+        )}
         ListEmptyComponent={<EmptyState title={t('spending.noTasks')} />}
       />
     </Screen>

@@ -30,7 +30,8 @@ function buildsWhere(belongs) {
     const builds = byDeadline(stash.list('project'))
       .filter(belongs)
       .map(({ id }) => buildOf(id));
-    if (builds.length !== last.length || builds.some((build, i) => build !== last[i])) last = builds;
+    if (builds.length !== last.length || builds.some((build, i) => build !== last[i]))
+      last = builds;
     return last;
   };
 }

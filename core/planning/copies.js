@@ -22,6 +22,9 @@ export function copyBuild({ project, tasks }, character, newId) {
   const undated = { projectId: copy.id, dueDate: null, reminderMinutesBefore: null };
   return {
     project: copy,
-    tasks: sorted(tasks, TASK_ORDERS.added).map((task) => ({ ...copyTask(task, newId()), ...undated })),
+    tasks: sorted(tasks, TASK_ORDERS.added).map((task) => ({
+      ...copyTask(task, newId()),
+      ...undated,
+    })),
   };
 }

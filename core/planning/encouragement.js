@@ -31,7 +31,12 @@ function aboutNextTask(builds, today) {
   const [task] = dueNext(builds);
   if (!task || task.dueDate > today) return null;
   const count = daysBetween(task.dueDate, today);
-  return { line: count > 0 ? 'taskLate' : 'taskToday', mood: 'determined', task: task.title, count };
+  return {
+    line: count > 0 ? 'taskLate' : 'taskToday',
+    mood: 'determined',
+    task: task.title,
+    count,
+  };
 }
 
 // The first that applies is said.

@@ -22,7 +22,11 @@ export function groupTasks(tasks, by) {
     if (groups.has(key)) groups.get(key).push(task);
     else groups.set(key, [task]);
   }
-  return [...groups].map(([key, members]) => ({ key, tasks: members, summary: summarize(members) }));
+  return [...groups].map(([key, members]) => ({
+    key,
+    tasks: members,
+    summary: summarize(members),
+  }));
 }
 
 export const groupByStatus = (tasks) =>

@@ -34,7 +34,11 @@ export function BuildActions({ project, readOnly }) {
       {owned && (
         <RoundAction icon="send" title={t('project.share')} onPress={() => shareToFeed(project)} />
       )}
-      <RoundAction icon="users" title={t('project.collaborators')} onPress={open('Collaborators')} />
+      <RoundAction
+        icon="users"
+        title={t('project.collaborators')}
+        onPress={open('Collaborators')}
+      />
       {owned && (
         <RoundAction
           icon={project.archived ? 'rotate-ccw' : 'archive'}

@@ -13,7 +13,10 @@ export function PieceSheet({ projectId, piece, onClose }) {
     renamePiece(projectId, piece.key, values.piece);
   });
   return (
-    <FormSheet title={t('project.piece.rename', { name: piece.name })} {...{ form, onClose }} onSave={save}>
+    <FormSheet
+      title={t('project.piece.rename', { name: piece.name })}
+      {...{ form, onClose }}
+      onSave={save}>
       <FormText
         control={form.control}
         name="piece"

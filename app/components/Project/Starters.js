@@ -37,7 +37,9 @@ export function StarterSheet({ project, onClose }) {
     <Sheet
       title={t('starters.add')}
       onClose={onClose}
-      footer={<Button title={t('starters.confirm')} disabled={chosen.length === 0} onPress={add} />}>
+      footer={
+        <Button title={t('starters.confirm')} disabled={chosen.length === 0} onPress={add} />
+      }>
       <StarterChips value={chosen} onChange={setChosen} />
       {chosen.map(checklist).map(({ title, tasks }) => (
         <Text key={title} variant="small" tone="quiet">

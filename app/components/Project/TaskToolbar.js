@@ -23,7 +23,11 @@ export function TaskToolbar({ groupBy, filters }) {
       </View>
       {filters.isOpen && (
         <FilterCard onClear={filters.clear}>
-          <ChipGroup label={t('task.field.type')} options={typeOptions()} {...filters.chips('types')} />
+          <ChipGroup
+            label={t('task.field.type')}
+            options={typeOptions()}
+            {...filters.chips('types')}
+          />
           <ChipGroup
             label={t('task.field.dueDate')}
             options={optionsFor('task.filter', Object.keys(DUE_FILTERS))}

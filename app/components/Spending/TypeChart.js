@@ -41,7 +41,10 @@ export function TypeChart({ shares, purse, onOpen }) {
       <Donut shares={shares} whole={purse.forecast} />
       <View className="min-w-48 flex-1">
         {shares.map(({ key, forecast }) => (
-          <Tap key={key} className="flex-row items-center gap-2" onPress={() => onOpen('type', key)}>
+          <Tap
+            key={key}
+            className="flex-row items-center gap-2"
+            onPress={() => onOpen('type', key)}>
             <Icon name={TYPE_ICONS[key]} size={16} tone={key} />
             <Text variant="smallStrong" tone={key} className="flex-1">
               {t(`task.type.${key}`)}

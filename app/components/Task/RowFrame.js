@@ -11,7 +11,16 @@ import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 
 /** What every row of a task has: the tick, the swipe, and a name that opens it. */
-export function RowFrame({ task, readOnly, isNew = false, stays, onTick, onStatus, end, children }) {
+export function RowFrame({
+  task,
+  readOnly,
+  isNew = false,
+  stays,
+  onTick,
+  onStatus,
+  end,
+  children,
+}) {
   const isLeaving = useLingering(({ taskIds }) => !stays && taskIds.includes(task.id));
   const done = isDone(task);
   const next = !readOnly && nextStatus(task);

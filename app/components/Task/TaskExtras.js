@@ -14,7 +14,11 @@ import { FormText } from '../ui/TextField';
 function ProjectField({ form, from, to }) {
   const options = useStash(activeBuilds)
     .filter(({ project }) => isOwn(project) && !readOnlyReason(project))
-    .map(({ project }) => ({ value: project.id, title: project.character, detail: project.series }));
+    .map(({ project }) => ({
+      value: project.id,
+      title: project.character,
+      detail: project.series,
+    }));
   if (options.length < 2) return null;
   return (
     <Bound
@@ -36,7 +40,12 @@ export function TaskExtras({ form, task, home, project, readOnly }) {
   const { control } = form;
   if (!isOpen) {
     return (
-      <Button kind="plain" icon="chevron-down" title={t('task.more')} onPress={() => setOpen(true)} />
+      <Button
+        kind="plain"
+        icon="chevron-down"
+        title={t('task.more')}
+        onPress={() => setOpen(true)}
+      />
     );
   }
   return (
@@ -72,7 +81,7 @@ export function TaskExtras({ form, task, home, project, readOnly }) {
         name="imageKeys"
         label={t('task.field.images')}
         max={MAX_TASK_IMAGES}
-        readOnly={readOnly}
+        disabled={readOnly}
       />
       <Bound
         as={AssigneeField}

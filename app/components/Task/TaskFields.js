@@ -102,7 +102,12 @@ export function TaskFields({ form, project, reading, readOnly, onSubmit }) {
   return (
     <>
       <FormText {...text} name="title" label={t('task.field.title')} />
-      <Bound {...chips} name="status" label={t('task.field.status')} options={optionsFor('task.status', TASK_STATUSES)} />
+      <Bound
+        {...chips}
+        name="status"
+        label={t('task.field.status')}
+        options={optionsFor('task.status', TASK_STATUSES)}
+      />
       <Bound {...chips} name="type" label={t('task.field.type')} options={typeOptions()} />
       <AmountField
         {...text}

@@ -10,6 +10,10 @@ export function FormSheet({ form, onSave, onClose, ...sheet }) {
     if (!isDirty || (await askToDiscard())) onClose();
   };
   return (
-    <Sheet onClose={close} footer={<Button title={t('common.save')} onPress={onSave} />} {...sheet} />
+    <Sheet
+      onClose={close}
+      footer={<Button title={t('common.save')} onPress={onSave} />}
+      {...sheet}
+    />
   );
 }

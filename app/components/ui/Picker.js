@@ -24,7 +24,12 @@ function PickerSheet({ title, options, value, onChange, onClose }) {
   };
   return (
     <Sheet title={title} onClose={onClose} holdsList>
-      <SearchPill label={t('common.search')} value={query} onChangeText={setQuery} className="mx-4" />
+      <SearchPill
+        label={t('common.search')}
+        value={query}
+        onChangeText={setQuery}
+        className="mx-4"
+      />
       <List
         data={matches}
         keyExtractor={valueOf}

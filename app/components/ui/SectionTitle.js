@@ -11,7 +11,7 @@ export function SectionTitle({ title, action, className = '' }) {
       </Text>
       {action && (
         <Tap className="shrink flex-row items-center justify-end gap-1.5" onPress={action.onPress}>
-{action.icon && <Icon name={action.icon} size={15} tone="accent-ink" />}
+          {action.icon && <Icon name={action.icon} size={15} tone="accent-ink" />}
           <Text variant="smallStrong" tone="accent-ink" className="shrink">
             {action.title}
           </Text>
