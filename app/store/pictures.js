@@ -8,13 +8,16 @@ import {
 import { imageCopies, imageFiles } from '../device/imageFiles';
 import { toJpeg } from '../device/jpeg';
 import { keyValue } from '../device/storage';
+import { t } from '../utils/i18n';
 import { api } from './api';
+import { useSession } from './session';
 import { stash } from './stash';
 
 const THUMB_FORMAT = { longSide: THUMB_SIDE, quality: 0.75 };
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 async function download(key, params) {
+  if (!useSession.getState().user) throw new Error(t('pictures.problem.not_here'));
   const options = { params, responseType: 'arraybuffer', timeout: DOWNLOAD_TIMEOUT_MS };
   return new Uint8Array(await api.get(`/media/${key}`, undefined, options));
 }
