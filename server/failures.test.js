@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { SMTPServer } from 'smtp-server';
+import { startMailbox } from './auth/testing/mailbox.js';
 import { projectEdit, pushEdits, taskEdit } from './testing/edits.js';
 import { freshStorage } from './testing/freshStorage.js';
 import { smallJpeg } from './testing/pictures.js';
@@ -70,19 +69,9 @@ test('a full SQLite database refuses a whole batch, still reads, and recovers', 
 });
 
 test('without its mail server, sign-in says so, and works when it is back', async (t) => {
-  const mail = new SMTPServer({
-    disabledCommands: ['STARTTLS', 'AUTH'],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    onData: (stream, session, done) => stream.on('end', done).resume(),
-  }).on('error', () => {});
-  await once(mail.listen(0, '127.0.0.1'), 'listening');
-  const { server, relay } = await startWithRelay(
-    t,
-    'SMTP_URL',
-    `smtp://127.0.0.1:${mail.server.address().port}`
-  );
-  t.after(() => mail.close());
+  const mailbox = await startMailbox();
+  const { server, relay } = await startWithRelay(t, 'SMTP_URL', mailbox.url);
+  t.after(mailbox.close);
   const askForCode = () => server.post('/auth/email-code', { email: 'ren@example.com' });
 
   relay.cut();

@@ -12,11 +12,13 @@ const PEAK_MB = 512;
 async function uploadLargestImages(account) {
   const largest = () => plainPicture(4096, 3200);
   const images = await Promise.all([
-    largest().jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer(),
-    largest().ensureAlpha().png({ progressive: true }).toBuffer(),
+    largest().withMetadata({ orientation: 6 }).jpeg().toBuffer(),
+    largest().ensureAlpha().toColourspace('rgb16').png().toBuffer(),
+    largest().webp({ lossless: true, effort: 0 }).toBuffer(),
+    plainPicture(2048, 2048).ensureAlpha().png({ progressive: true }).toBuffer(),
     noisyJpeg(2500),
   ]);
-  const burst = Array.from({ length: 8 }, () => images).flat();
+  const burst = Array.from({ length: 5 }, () => images).flat();
   const answers = await Promise.all(burst.map((image) => account.post('/media', image)));
   assert.deepEqual(new Set(answers.map(({ status }) => status)), new Set([200]));
 }

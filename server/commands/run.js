@@ -1,6 +1,7 @@
 import { loadConfig } from '../config.js';
 import { OperatorError } from '../OperatorError.js';
 import { backUp, moveFrom, restore } from '../backup/folders.js';
+import { printReports } from './printReports.js';
 import { serve } from './serve.js';
 
 const copying = (copy) => async (config, folder) => {
@@ -18,6 +19,7 @@ const COMMANDS = {
     takes: 'FOLDER',
     help: "Load a stopped server's DATA_DIR into DATABASE_URL and S3_URL",
   },
+  reports: { action: printReports, help: 'List the profiles and comments that users reported' },
 };
 
 const USAGE = [

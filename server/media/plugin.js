@@ -1,3 +1,4 @@
+import { repeat } from '../repeat.js';
 import { findHeldImage } from './access.js';
 import { fileName, IMAGE_TYPE, openFileStore } from './fileStore.js';
 import { sweep } from './sweep.js';
@@ -25,9 +26,5 @@ export default async function mediaPlugin(app) {
   app.lifecycle.on('recordsWritten', (event) => trackRecords(event, app.now()));
   app.lifecycle.on('accountDeleting', ({ trx, userId }) => forgetAccount(trx, userId, app.now()));
 
-  const sweeper = setInterval(
-    () => app.media.sweep().catch((err) => app.log.error({ err }, 'The image sweep failed')),
-    SWEEP_EVERY_MS
-  ).unref();
-  app.addHook('onClose', async () => clearInterval(sweeper));
+  repeat(app, 'The image sweep', SWEEP_EVERY_MS, app.media.sweep);
 }

@@ -38,6 +38,9 @@ async function badImages() {
   return {
     'a PNG that claims 3.6 gigapixels': { body: await pngClaimingToBeHuge() },
     'a 25-megapixel JPEG': { body: await plainPicture(5000, 5000).jpeg().toBuffer() },
+    'a progressive 6-megapixel JPEG': {
+      body: await plainPicture(3000, 2000).jpeg({ progressive: true }).toBuffer(),
+    },
     'half of a JPEG': { body: (await noisyJpeg(200)).subarray(0, 9000) },
   };
 }
