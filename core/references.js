@@ -1,7 +1,8 @@
+import { TASK_ORDERS } from './planning/order.js';
 import { REFERENCE_CATEGORIES } from './records/schemas.js';
 
 const rank = ({ category }) => REFERENCE_CATEGORIES.indexOf(category);
-const newestFirst = (a, b) => ((a.createdAt ?? a.id) < (b.createdAt ?? b.id) ? 1 : -1);
+const newestFirst = (a, b) => TASK_ORDERS.added(b, a);
 
 /** One project's references, or everyone's without a `projectId`: by category, newest first. */
 export const referencesFor = (references, projectId) =>

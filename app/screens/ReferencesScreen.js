@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { PickerProblem } from '../components/Reference/PickerProblem';
 import { ReferenceGrid } from '../components/Reference/ReferenceGrid';
 import { categoryChoices } from '../components/Reference/ReferenceViewer';
@@ -11,6 +11,7 @@ import { Header } from '../components/ui/Header';
 import { Notice } from '../components/ui/Notice';
 import { PillTabs } from '../components/ui/PillTabs';
 import { Screen } from '../components/ui/Screen';
+import { useReadOnlyReason } from '../hooks/useReadOnlyReason';
 import { useReferencePicker, useReferences } from '../hooks/useReferences';
 import { useStash } from '../hooks/useStash';
 import { t } from '../utils/i18n';
@@ -32,7 +33,7 @@ function NoReferences({ category, action }) {
 
 export function ReferencesScreen({ route, navigation }) {
   const project = useStash((stash) => stash.get('project', route.params?.projectId));
-  const readOnly = Boolean(project?.archived);
+  const readOnly = Boolean(useReadOnlyReason(project?.id));
   const [tab, setTab] = useState(ALL);
   const category = tab === ALL ? undefined : tab;
   const references = useReferences(project?.id);
@@ -55,11 +56,13 @@ export function ReferencesScreen({ route, navigation }) {
   return (
     <Screen header={header}>
       <View className="gap-2 px-4 pb-1">
-        <PillTabs
-          tabs={[{ value: ALL, title: t('references.all') }, ...categoryChoices()]}
-          value={tab}
-          onChange={setTab}
-        />
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          <PillTabs
+            tabs={[{ value: ALL, title: t('references.all') }, ...categoryChoices()]}
+            value={tab}
+            onChange={setTab}
+          />
+        </ScrollView>
         <StorageMeter />
         {picker.busy && <Notice icon="loader" text={t('references.adding')} />}
         <PickerProblem picker={picker} />
