@@ -42,6 +42,7 @@ test('the page shows the profile to anyone, and can run nothing', async () => {
     'href="https://instagram.com/moth.thimble"',
     'Starfall Saga',
     '25% done',
+    'Add friend',
     `href="/app${path}"`,
     `href="cosplayplanner:/${path}"`,
     `property="og:image" content="${user.shareUrl}/preview.jpg"`,

@@ -15,7 +15,7 @@ const template = (name) => readFileSync(new URL(`${name}.mustache`, import.meta.
 const [layout, profileContent, goneContent] = ['layout', 'profile', 'gone'].map(template);
 
 // Lets a template ask for any message as {{words.name}}.
-const words = new Proxy({}, { get: (_, key) => say(key) });
+const words = new Proxy({}, { has: () => true, get: (_, key) => say(key) });
 
 const render = (content, view) =>
   Mustache.render(
