@@ -78,7 +78,7 @@ export async function withChangeLog(trx, work) {
     return news.get(userId);
   }
   openLogs.set(trx, {
-    /** `heldBy` names a device that has this very version, and so need not be sent it. */
+    /** `heldBy` names a sender that has this very version, and so need not be sent it. */
     change: (userId, key, heldBy = null) => newsFor(userId).changes.set(key, heldBy),
     notice: (userId, notice) => newsFor(userId).notices.add(JSON.stringify(notice)),
   });

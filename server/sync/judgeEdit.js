@@ -38,7 +38,9 @@ export function reportReplaced(batch, stored) {
 }
 
 function replacesUnseen(batch, edit, stored) {
-  if (!stored || edit.kind === 'achievement' || stored.deviceId === batch.deviceId) return false;
+  if (!stored || edit.kind === 'achievement') return false;
+  // A device's own stamps put its edits in order, even when it missed an answer.
+  if (stored.deviceId === batch.deviceId && !edit.restamped) return false;
   const seen = Date.parse(edit.baseUpdatedAt) >= stampOf(stored);
   return !seen && !sameContent(edit, versionOf(stored));
 }

@@ -13,7 +13,7 @@ const readHead = (db, userId) =>
     ])
     .executeTakeFirstOrThrow();
 
-const readChanges = (db, userId, { after, upTo, deviceId }) =>
+const readChanges = (db, userId, { after, upTo, senderId }) =>
   db
     .selectFrom('change')
     .leftJoin('record', (join) =>
@@ -29,8 +29,8 @@ const readChanges = (db, userId, { after, upTo, deviceId }) =>
     .where('change.userId', '=', userId)
     .where('change.seq', '>', after)
     .where('change.seq', '<=', upTo)
-    .$if(Boolean(deviceId), (query) =>
-      query.where((eb) => eb.or([eb('heldBy', 'is', null), eb('heldBy', '!=', deviceId)]))
+    .$if(Boolean(senderId), (query) =>
+      query.where((eb) => eb.or([eb('heldBy', 'is', null), eb('heldBy', '!=', senderId)]))
     )
     .orderBy('change.seq')
     .limit(CHANGES_PER_PAGE)
@@ -57,7 +57,7 @@ function changeAsJson({ key, state, body }) {
 }
 
 /** One page of what is new to a user since a cursor. Changes and notices are JSON texts. */
-export async function readPage(db, userId, { since, deviceId }) {
+export async function readPage(db, userId, { since, senderId }) {
   // The counter is read first: every number up to it is committed.
   const head = await readHead(db, userId);
   const upTo = head.seq ?? 0;
@@ -66,7 +66,7 @@ export async function readPage(db, userId, { since, deviceId }) {
   const resumed = reset ? null : given;
   const from = resumed ?? { changes: 0, notices: upTo };
 
-  const span = { after: from.changes, upTo, deviceId: resumed && deviceId };
+  const span = { after: from.changes, upTo, senderId: resumed && senderId };
   const changes = from.changes < upTo ? await readChanges(db, userId, span) : [];
   const notices =
     from.notices < upTo ? await readNotices(db, userId, { after: from.notices, upTo }) : [];

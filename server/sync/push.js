@@ -12,10 +12,10 @@ import { LIVE, recordKey, saveStored } from './records.js';
 const collaboratorsOf = (batch, stored) =>
   stored?.projectId ? batch.project(stored.projectId).record.collaboratorIds : [];
 
-function logWritten(batch, { before, after }) {
+function logWritten(batch, { before, after }, senderId) {
   // A collaborator's device is sent its own edits too, since it drops them when access lapses.
   const isHeld = after.asSent && after.ownerId === batch.actorId;
-  batch.log.change(after.ownerId, after.key, isHeld ? batch.deviceId : null);
+  batch.log.change(after.ownerId, after.key, isHeld ? senderId : null);
   for (const userId of [...collaboratorsOf(batch, before), ...collaboratorsOf(batch, after)]) {
     batch.log.change(userId, after.key);
   }
@@ -44,13 +44,13 @@ async function writeBatch(app, trx, context, edits) {
     trx,
     written.map(({ after }) => after)
   );
-  for (const write of written) logWritten(batch, write);
+  for (const write of written) logWritten(batch, write, context.senderId);
   const changes = written.map(toLifecycleChange);
   await app.lifecycle.emitSerial('recordsWritten', { trx, actorId: batch.actorId, changes });
 }
 
 /** Stores a user's edits in one transaction, and returns a result for each, in order. */
-export async function pushEdits(app, actorId, { edits: given, deviceId = randomUUID() }) {
+export async function pushEdits(app, actorId, { edits: given, deviceId = randomUUID(), senderId }) {
   const edits = [];
   const results = given.map((raw) => {
     const result = { id: typeof raw.record?.id === 'string' ? raw.record.id.slice(0, 64) : null };
@@ -64,7 +64,7 @@ export async function pushEdits(app, actorId, { edits: given, deviceId = randomU
     .transaction()
     .execute((trx) =>
       withChangeLog(trx, (log) =>
-        writeBatch(app, trx, { actorId, deviceId, now: app.now(), log }, edits)
+        writeBatch(app, trx, { actorId, deviceId, senderId, now: app.now(), log }, edits)
       )
     );
   return results;

@@ -7,13 +7,15 @@ import { pushEdits } from './push.js';
 
 const BODY_LIMIT = 8_000_000;
 
-const deviceId = z.string().min(1).max(64).optional();
+const name = z.string().min(1).max(64).optional();
+const senderId = name.describe('A pull with this id leaves out the task edits pushed with it');
 const record = z.unknown().describe('A record of its kind, with `id` and `updatedAt`');
 const unchecked = (description) => z.unknown().optional().describe(description);
 
 // An edit's own fields are checked later, one edit at a time.
 const pushBody = z.object({
-  deviceId,
+  deviceId: name.describe('Edits from one device never count as conflicting'),
+  senderId,
   edits: z
     .array(
       z.object({
@@ -39,7 +41,7 @@ const result = z.object({
 const pullQuery = z.object({
   since: cursorSchema.optional(),
   wait: z.coerce.number().min(0).default(0).describe(`Seconds, cut to ${MAX_WAIT_SECONDS}`),
-  deviceId,
+  senderId,
 });
 
 const flag = z.literal(true).optional();
@@ -65,7 +67,7 @@ async function waitForPage(app, request, reply) {
   for (;;) {
     watcher = app.waker.watch(userId, Math.max(0, deadline - Date.now()));
     try {
-      const found = await readPage(app.db, userId, { since, deviceId: request.query.deviceId });
+      const found = await readPage(app.db, userId, { since, senderId: request.query.senderId });
       if (hasNews(found) || Date.now() >= deadline || !(await watcher.woken)) return found;
       since = found.cursor;
     } finally {

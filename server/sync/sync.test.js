@@ -148,7 +148,7 @@ test('a reader among concurrent writers misses nothing', async () => {
 
 test('a waiting request skips its own device’s edit and returns on another’s', async () => {
   const { account, project, cursor } = await withTask();
-  const waiting = account.get(`/sync?since=${cursor}&wait=30&deviceId=phone`);
+  const waiting = account.get(`/sync?since=${cursor}&wait=30&senderId=phone`);
   await push(account, [{ kind: 'task', record: aTask(project, { title: 'Mine' }) }], 'phone');
   await push(account, [{ kind: 'task', record: aTask(project, { title: 'Theirs' }) }], 'tablet');
   assert.deepEqual(

@@ -31,7 +31,7 @@ export const editOf = (kind, record, changes, rest) => ({
 
 /** Sends edits as an account from `signUp`, and returns their results. */
 export async function push(account, edits, deviceId) {
-  const { status, body } = await account.post('/sync', { edits, deviceId });
+  const { status, body } = await account.post('/sync', { edits, deviceId, senderId: deviceId });
   if (status !== 200) throw new Error(`POST /sync answered ${status}: ${body.message}`);
   return body.results;
 }

@@ -14,6 +14,7 @@ function entrySchema(kind) {
   const version = { record: RECORD_SCHEMAS[kind], deleted: z.boolean() };
   const unsent = z.object({
     baseUpdatedAt: z.string().nullable(),
+    sentUpdatedAt: z.string().optional(),
     baseCursor: z.string().optional(),
     onServer: z.object(version).nullable(),
   });

@@ -1,6 +1,7 @@
 import { keyOf, kindOfKey } from './format.js';
 
 const isLive = (entry) => Boolean(entry) && !entry.deleted;
+const everything = (members) => members;
 const liveRecords = (entries) => entries.filter(isLive).map((entry) => entry.record);
 
 /** Values in named groups. What is worked out from a group is kept until the group changes. */
@@ -10,16 +11,18 @@ function createGroups() {
     if (!groups.has(name)) groups.set(name, { members: new Map(), cache: new Map() });
     return groups.get(name);
   }
-  function forget(name) {
-    const { cache } = group(name);
-    if (cache.size > 0) cache.clear();
-  }
   return {
-    forget,
+    forget: (name) => group(name).cache.clear(),
     put(name, key, value) {
-      if (value) group(name).members.set(key, value);
-      else group(name).members.delete(key);
-      forget(name);
+      const { members, cache } = group(name);
+      const before = members.get(key);
+      if (value) members.set(key, value);
+      else members.delete(key);
+      if (cache.size === 0) return;
+      // Sending a record changes its entry and not the record, so no screen need redraw.
+      const isSameRecord = value?.record && before?.record === value.record;
+      if (isSameRecord && before.deleted === value.deleted) cache.delete(everything);
+      else cache.clear();
     },
     read(name, pick) {
       const { members, cache } = group(name);
@@ -29,7 +32,6 @@ function createGroups() {
   };
 }
 
-const everything = (members) => members;
 const NO_TASKS = Object.freeze([]);
 
 /** The lists that screens read. A task shows only while its project does. */

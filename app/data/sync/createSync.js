@@ -21,10 +21,16 @@ export function createSync({
   onStatus = nothing,
 }) {
   const shelf = stash.shelf();
-  const deviceId = shelf.state().deviceId ?? newId();
-  const puller = createPuller({ shelf, ownerId: stash.ownerId(), http, deviceId, onNotice });
+  // The server does not send back edits pushed under `id`. So the id changes whenever the device
+  // may not hold what the server stored: at launch, and after any push that was not simply taken.
+  const sender = {
+    deviceId: shelf.state().deviceId ?? newId(),
+    id: newId(),
+    renew: () => (sender.id = newId()),
+  };
+  const puller = createPuller({ shelf, ownerId: stash.ownerId(), http, sender, onNotice });
   const lifetime = new AbortController();
-  const context = { shelf, http, imageFiles, deviceId, signal: lifetime.signal };
+  const context = { shelf, http, imageFiles, sender, signal: lifetime.signal };
   let listening = new AbortController();
   let isLive = false;
   // Edits wait for a pull after any break, since it sets the clock and tells of a restore.

@@ -12,7 +12,7 @@ function correctClock(shelf, serverNow) {
 }
 
 /** Reads the server's changes into a shelf. Pulls may overlap: a page is applied only once. */
-export function createPuller({ shelf, ownerId, http, deviceId, onNotice }) {
+export function createPuller({ shelf, ownerId, http, sender, onNotice }) {
   // Each tab keeps its own place, so that each hears every notice.
   let { cursor } = shelf.state();
   let caughtUp = false;
@@ -22,7 +22,7 @@ export function createPuller({ shelf, ownerId, http, deviceId, onNotice }) {
     if (page.reset) offerEverything(shelf, ownerId);
     for (const change of page.changes) applyChange(shelf, change);
     for (const notice of page.notices) applyNotice(shelf, notice);
-    if (page.cursor !== cursor) shelf.setState({ cursor: page.cursor, deviceId });
+    if (page.cursor !== cursor) shelf.setState({ cursor: page.cursor, deviceId: sender.deviceId });
     cursor = page.cursor;
     caughtUp = !page.more || (caughtUp && !page.reset);
     shelf.commit();
@@ -31,11 +31,10 @@ export function createPuller({ shelf, ownerId, http, deviceId, onNotice }) {
   /** Resolves to whether there is more to pull at once. */
   async function pullPage(wait, signal) {
     const since = cursor;
-    // Until it has caught up, the device asks for its own edits too: a crash may have lost them.
-    const params = { since, wait, deviceId: caughtUp ? deviceId : undefined };
+    const params = { since, wait, senderId: sender.id };
     const timeout = wait * 1000 + TIMEOUT_MS;
     const page = pageSchema.parse(await http.get('/sync', undefined, { params, signal, timeout }));
-    if (signal.aborted || cursor !== since) return true;
+    if (signal.aborted || cursor !== since || sender.id !== params.senderId) return true;
     // The shelf drops its cursor when it has lost records.
     if (since && !shelf.state().cursor) {
       cursor = undefined;

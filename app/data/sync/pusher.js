@@ -1,5 +1,5 @@
 import { inSendingOrder, MAX_EDITS } from '../../../core/sync/protocol.js';
-import { sameContent, sameVersion, stampAfter, stampOf } from '../../../core/sync/versions.js';
+import { sameContent, sameVersion, stampAfter } from '../../../core/sync/versions.js';
 import { versionOf } from '../stash/edits.js';
 import { keyOf } from '../stash/format.js';
 import { setAside } from '../stash/notes.js';
@@ -10,14 +10,19 @@ import { CLOCK_TOLERANCE_MS } from './puller.js';
 
 const TIMEOUT_MS = 60_000;
 
-// An edit made while the clock ran fast would beat everything until that time came.
-function withTrueStamp(shelf, entry, now) {
-  if (stampOf(entry) <= now.getTime() + CLOCK_TOLERANCE_MS) return entry;
-  const updatedAt = stampAfter(entry.unsent.baseUpdatedAt, now);
-  if (Date.parse(updatedAt) >= stampOf(entry)) return entry;
-  const corrected = { ...entry, record: { ...entry.record, updatedAt } };
-  shelf.set(keyOf(entry.kind, entry.record.id), corrected);
-  return corrected;
+// An edit made while the clock ran fast would beat everything until that time came. It never goes
+// back behind a version that was sent before, which may yet arrive.
+function withTrueStamp({ record, unsent }, now) {
+  if (Date.parse(record.updatedAt) <= now.getTime() + CLOCK_TOLERANCE_MS) return record;
+  const updatedAt = stampAfter(unsent.sentUpdatedAt ?? unsent.baseUpdatedAt, now);
+  return Date.parse(updatedAt) < Date.parse(record.updatedAt) ? { ...record, updatedAt } : record;
+}
+
+function markSent(shelf, entry, now) {
+  const record = withTrueStamp(entry, now);
+  const sent = { ...entry, record, unsent: { ...entry.unsent, sentUpdatedAt: record.updatedAt } };
+  shelf.set(keyOf(entry.kind, record.id), sent);
+  return sent;
 }
 
 const toEdit = ({ kind, record, deleted, unsent }) => ({
@@ -61,9 +66,10 @@ function settle(shelf, sent, result) {
 }
 
 /** Sends a shelf's unsent edits until none is left. */
-export async function pushAll({ shelf, http, deviceId, signal }) {
+export async function pushAll({ shelf, http, sender, signal }) {
   async function send(entries) {
-    const { body, headers } = encodeBody({ deviceId, edits: entries.map(toEdit) });
+    const { deviceId, id: senderId } = sender;
+    const { body, headers } = encodeBody({ deviceId, senderId, edits: entries.map(toEdit) });
     return readResults(await http.post('/sync', body, { headers, signal, timeout: TIMEOUT_MS }));
   }
 
@@ -72,11 +78,13 @@ export async function pushAll({ shelf, http, deviceId, signal }) {
     const now = shelf.now();
     const entries = inSendingOrder(shelf.views.unsent.values())
       .slice(0, size)
-      .map((entry) => withTrueStamp(shelf, entry, now));
+      .map((entry) => markSent(shelf, entry, now));
+    shelf.commit();
     let results;
     try {
       results = await send(entries);
     } catch (error) {
+      sender.renew();
       if (!isRefusal(error) || ![400, 413].includes(error.status)) throw error;
       // The whole request was refused: halve it until the edit at fault is alone.
       size = Math.ceil(entries.length / 2);
@@ -84,6 +92,7 @@ export async function pushAll({ shelf, http, deviceId, signal }) {
       results = [error];
     }
     if (signal.aborted) return;
+    if (results.some(({ status, record }) => status !== 200 || record)) sender.renew();
 
     const isFinal = (result) => result?.status === 200 || refusesItem(result?.status);
     entries.forEach(
