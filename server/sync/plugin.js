@@ -1,3 +1,4 @@
+import { repeat } from '../repeat.js';
 import { forgetOldNotices } from './changeLog.js';
 import { revokeAll } from './members.js';
 
@@ -28,11 +29,5 @@ const stopCollaborating = ({ trx, userIds }) =>
 export default async function syncPlugin(app) {
   app.lifecycle.on('accountDeleting', deleteAccount);
   app.lifecycle.on('friendshipEnded', stopCollaborating);
-
-  const sweep = () =>
-    forgetOldNotices(app.db, app.now()).catch((err) =>
-      app.log.warn({ err }, 'Notice sweep failed')
-    );
-  const timer = setInterval(sweep, SWEEP_MS).unref();
-  app.addHook('onClose', async () => clearInterval(timer));
+  repeat(app, 'The sweep of old notices', SWEEP_MS, () => forgetOldNotices(app.db, app.now()));
 }

@@ -40,10 +40,9 @@ async function writeBatch(app, trx, context, edits) {
 
   const written = batch.written();
   if (written.length === 0) return;
-  await saveStored(
-    trx,
-    written.map(({ after }) => after)
-  );
+  const moved = written.some(({ before, after }) => before && before.projectId !== after.projectId);
+  const latest = written.map(({ after }) => after);
+  await saveStored(trx, latest, { moved });
   for (const write of written) logWritten(batch, write, context.senderId);
   const changes = written.map(toLifecycleChange);
   await app.lifecycle.emitSerial('recordsWritten', { trx, actorId: batch.actorId, changes });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { instant } from '../../core/records/fields.js';
-import { KINDS, RECORD_SCHEMAS } from '../../core/records/kinds.js';
+import { KINDS, quickSchemaOf, RECORD_SCHEMAS } from '../../core/records/kinds.js';
 import { cursorSchema } from './cursor.js';
 import { say } from './messages.js';
 
@@ -28,7 +28,7 @@ export function readEdit(given) {
   const { baseUpdatedAt, baseCursor } = outer.data;
   const deleted = outer.data.deleted ?? false;
 
-  const whole = RECORD_SCHEMAS[kind].safeParse(given.record);
+  const whole = quickSchemaOf(kind).safeParse(given.record);
   const bare = !whole.success && deleted;
   const parsed = bare ? MARKER_SCHEMAS[kind].safeParse(given.record) : whole;
   if (!parsed.success) return { problem: describe(parsed.error) };

@@ -31,14 +31,15 @@ export const versionOf = ({ record, state }) => ({ record, deleted: state === DE
 export const selectStored = async (db, narrow) =>
   (await narrow(db.selectFrom('record').selectAll()).execute()).map(fromRow);
 
-export function saveStored(trx, stored) {
+/** Without `moved`, stored tasks keep their project, which spares the database an index. */
+export function saveStored(trx, stored, { moved = false } = {}) {
   const rows = stored.map(
     ({ key, kind, ownerId, projectId, state, editorId, deviceId, record }) => {
       const body = JSON.stringify(record);
       return { key, kind, id: record.id, ownerId, projectId, state, body, editorId, deviceId };
     }
   );
-  const changeable = ['projectId', 'state', 'body', 'editorId', 'deviceId'];
+  const changeable = ['state', 'body', 'editorId', 'deviceId', ...(moved ? ['projectId'] : [])];
   const replace = (eb) =>
     Object.fromEntries(changeable.map((column) => [column, eb.ref(`excluded.${column}`)]));
   return inChunks(rows, (chunk) =>

@@ -8,7 +8,7 @@ export const STATE_KEY = 'state';
 export const NOTE = 'note';
 export const UPLOAD = 'upload';
 export const keyOf = (kind, id) => `${kind}/${id}`;
-export const kindOfKey = (key) => key.split('/', 1)[0];
+export const kindOfKey = (key) => key.slice(0, Math.max(key.indexOf('/'), 0)) || key;
 
 function entrySchema(kind) {
   const version = { record: RECORD_SCHEMAS[kind], deleted: z.boolean() };
@@ -18,7 +18,7 @@ function entrySchema(kind) {
     baseCursor: z.string().optional(),
     onServer: z.object(version).nullable(),
   });
-  return z.object({ kind: z.literal(kind), ...version, unsent: unsent.optional() });
+  return z.compile(z.object({ kind: z.literal(kind), ...version, unsent: unsent.optional() }));
 }
 
 const noteFields = { id: z.string(), at: z.string(), message: z.string().optional() };
@@ -51,11 +51,15 @@ const stateSchema = z.object({
 });
 
 const SCHEMAS = new Map([
-  ...KINDS.map((kind) => [kind, entrySchema(kind)]),
   [NOTE, noteSchema],
   [STATE_KEY, stateSchema],
   [UPLOAD, uploadSchema],
 ]);
+
+function schemaOf(kind) {
+  if (!SCHEMAS.has(kind) && KINDS.includes(kind)) SCHEMAS.set(kind, entrySchema(kind));
+  return SCHEMAS.get(kind);
+}
 
 export const encode = (value) => JSON.stringify({ v: FORMAT_VERSION, ...value });
 
@@ -63,7 +67,7 @@ export const encode = (value) => JSON.stringify({ v: FORMAT_VERSION, ...value })
 export function decode(key, text) {
   try {
     const stored = JSON.parse(text);
-    return stored.v === FORMAT_VERSION ? SCHEMAS.get(kindOfKey(key)).parse(stored) : undefined;
+    return stored.v === FORMAT_VERSION ? schemaOf(kindOfKey(key)).parse(stored) : undefined;
   } catch {
     return undefined;
   }

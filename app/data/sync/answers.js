@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { KINDS, RECORD_SCHEMAS } from '../../../core/records/kinds.js';
+import { KINDS, quickSchemaOf } from '../../../core/records/kinds.js';
 
 // Records are checked one at a time, so that a bad one does not hold up its page.
-export const pageSchema = z.object({
+const pageSchema = z.object({
   changes: z.custom(Array.isArray),
   notices: z.array(z.looseObject({ type: z.string() })),
   cursor: z.string(),
@@ -20,11 +20,12 @@ const resultSchema = z.object({
 });
 const resultsSchema = z.object({ results: z.array(resultSchema) });
 
+export const readPage = (answer) => pageSchema.parse(answer);
 export const readResults = (answer) => resultsSchema.parse(answer).results;
 
 /** A version from the server, or null when this app cannot read it. */
 export function readVersion(kind, { record, deleted = false }) {
-  const parsed = KINDS.includes(kind) ? RECORD_SCHEMAS[kind].safeParse(record) : null;
+  const parsed = KINDS.includes(kind) ? quickSchemaOf(kind).safeParse(record) : null;
   return parsed?.success ? { record: parsed.data, deleted } : null;
 }
 

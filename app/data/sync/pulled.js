@@ -1,5 +1,5 @@
 import { KINDS } from '../../../core/records/kinds.js';
-import { beats, sameContent, sameVersion } from '../../../core/sync/versions.js';
+import { beats, sameVersion } from '../../../core/sync/versions.js';
 import { keyOf } from '../stash/format.js';
 import { queueUploads } from '../stash/images.js';
 import { addNote, setAside } from '../stash/notes.js';
@@ -43,10 +43,7 @@ export function applyChange(shelf, change) {
 export function applyNotice(shelf, notice) {
   const { type, kind = 'project', message } = notice;
   const version = (type === 'replaced' || type === 'archived') && readVersion(kind, notice);
-  if (!version) return;
-  const record = shelf.views.get(kind, version.record.id);
-  const isBack = type === 'replaced' && sameContent({ record, deleted: !record }, version);
-  if (!isBack) setAside(shelf, { kind, ...version }, { reason: type, message });
+  if (version) setAside(shelf, { kind, ...version }, { reason: type, message });
 }
 
 /** The server went back to a backup, so whatever it may have lost is queued again. */

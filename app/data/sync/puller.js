@@ -1,4 +1,4 @@
-import { pageSchema } from './answers.js';
+import { readPage } from './answers.js';
 import { applyChange, applyNotice, offerEverything } from './pulled.js';
 
 const TIMEOUT_MS = 30_000;
@@ -28,30 +28,41 @@ export function createPuller({ shelf, ownerId, http, sender, onNotice }) {
     shelf.commit();
   }
 
-  /** Resolves to whether there is more to pull at once. */
-  async function pullPage(wait, signal) {
-    const since = cursor;
+  function request(since, wait, signal) {
     const params = { since, wait, senderId: sender.id };
     const timeout = wait * 1000 + TIMEOUT_MS;
-    const page = pageSchema.parse(await http.get('/sync', undefined, { params, signal, timeout }));
-    if (signal.aborted || cursor !== since || sender.id !== params.senderId) return true;
-    // The shelf drops its cursor when it has lost records.
-    if (since && !shelf.state().cursor) {
-      cursor = undefined;
-      caughtUp = false;
-      return true;
-    }
-    apply(page);
-    await Promise.allSettled(page.notices.map(async (notice) => onNotice(notice)));
-    return page.more;
+    const answer = http.get('/sync', undefined, { params, signal, timeout }).then(readPage);
+    // A page that was asked for ahead may never be read.
+    answer.catch(() => {});
+    return { ...params, answer };
   }
 
-  return {
-    isCaughtUp: () => caughtUp,
-    /** Pulls until nothing is left, first waiting up to `wait` seconds for something new. */
-    async pull(wait, signal) {
-      let more = await pullPage(wait, signal);
-      while (more) more = await pullPage(0, signal);
-    },
-  };
+  function isStillWanted({ since, senderId }) {
+    // The shelf drops its cursor when it has lost records.
+    if (cursor && !shelf.state().cursor) {
+      cursor = undefined;
+      caughtUp = false;
+    }
+    return since === cursor && senderId === sender.id;
+  }
+
+  /** Pulls until nothing is left, first waiting up to `wait` seconds for something new. */
+  async function pull(wait, signal) {
+    let next = request(cursor, wait, signal);
+    while (next) {
+      const asked = next;
+      const page = await asked.answer;
+      // The next page travels while this one is applied. The pause lets its request leave.
+      next = page.more ? request(page.cursor, 0, signal) : null;
+      if (next) await new Promise((resolve) => setTimeout(resolve));
+      if (!signal.aborted && isStillWanted(asked)) {
+        apply(page);
+        await Promise.allSettled(page.notices.map(async (notice) => onNotice(notice)));
+      } else {
+        next = request(cursor, 0, signal);
+      }
+    }
+  }
+
+  return { pull, isCaughtUp: () => caughtUp };
 }

@@ -70,7 +70,10 @@ export async function pushAll({ shelf, http, sender, signal }) {
   async function send(entries) {
     const { deviceId, id: senderId } = sender;
     const { body, headers } = encodeBody({ deviceId, senderId, edits: entries.map(toEdit) });
-    return readResults(await http.post('/sync', body, { headers, signal, timeout: TIMEOUT_MS }));
+    const answer = http.post('/sync', body, { headers, signal, timeout: TIMEOUT_MS });
+    // The marks are stored while the request travels.
+    setTimeout(shelf.flush);
+    return readResults(await answer);
   }
 
   let size = MAX_EDITS;
@@ -79,7 +82,6 @@ export async function pushAll({ shelf, http, sender, signal }) {
     const entries = inSendingOrder(shelf.views.unsent.values())
       .slice(0, size)
       .map((entry) => markSent(shelf, entry, now));
-    shelf.commit();
     let results;
     try {
       results = await send(entries);
