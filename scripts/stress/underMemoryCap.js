@@ -27,6 +27,8 @@ export async function badInputUnderMemoryCap() {
   const storage = await lastingStorage();
   const server = await startServerProcess({
     ...storage.env,
+    // As docs/operating.md advises. Without it, glibc holds on to about 150 MB more.
+    MALLOC_ARENA_MAX: '2',
     NODE_OPTIONS: `--max-old-space-size=${HEAP_MB}`,
   });
   try {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { imageKey } from '../../core/records/fields.js';
+import { perUser } from '../http/perUser.js';
 import { findVisibleImage } from './access.js';
 import { SIZES } from './fileStore.js';
 import { refusal } from './messages.js';
@@ -20,7 +21,7 @@ export default async function mediaRoutes(app) {
       bodyLimit: MAX_UPLOAD_BYTES,
       preParsing: uploadQueue(),
       decompress: false,
-      config: { rateLimit: { max: 3000, keyGenerator: (request) => request.user.id } },
+      config: perUser(3000),
       schema: {
         summary: 'Upload an image: the body is the bytes of a JPEG, PNG or WebP file',
         querystring: z.object({ key: imageKey.optional() }),
