@@ -40,14 +40,16 @@ test('the command exits cleanly on SIGTERM, having logged no token, slug or posi
   );
 });
 
-test('the command names a bad setting or a busy port, with no stack trace', async (t) => {
+test('the command names a bad setting, folder or port, with no stack trace', async (t) => {
   const server = await startTestServer();
   t.after(server.close);
-  const [badSetting, busyPort] = await Promise.all([
+  const [badSetting, badFolder, busyPort] = await Promise.all([
     spawnCommand({ ...server.env, PORT: 'eighty' }).exited,
+    spawnCommand({ DATA_DIR: import.meta.filename }).exited,
     spawnCommand({ ...server.env, PORT: new URL(server.url).port }).exited,
   ]);
   assert.deepEqual(badSetting, { code: 1, output: 'PORT: must be a number from 0 to 65535' });
+  assert.match(badFolder.output, /^Cannot open the database at DATA_DIR: EEXIST.*$/);
   assert.match(busyPort.output, /^Cannot listen on .*EADDRINUSE.*Set another PORT or HOST\.$/);
 });
 

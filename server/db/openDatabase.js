@@ -1,6 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { Kysely, PostgresAdapter, PostgresDialect, SqliteDialect } from 'kysely';
+import { OperatorError } from '../OperatorError.js';
 
 export const SQLITE_FILE = 'planner.sqlite';
 
@@ -13,6 +14,7 @@ export const postgresOptions = ({ databaseUrl }) => ({
   connectionString: databaseUrl,
   connectionTimeoutMillis: 5000,
   keepAlive: true,
+  keepAliveInitialDelayMillis: 30_000,
 });
 
 async function sqliteDialect({ databaseUrl, dataDir }) {
@@ -33,10 +35,20 @@ async function postgresDialect(config) {
   // Unheard, a dropped connection would end the process. The query that meets it reports it.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
+  await pool.query('select 1');
   return new PostgresDialect({ pool });
 }
 
 export async function openDatabase(config) {
-  const openDialect = usesPostgres(config) ? postgresDialect : sqliteDialect;
-  return new Kysely({ dialect: await openDialect(config) });
+  const [setting, openDialect] = usesPostgres(config)
+    ? ['DATABASE_URL', postgresDialect]
+    : ['DATA_DIR', sqliteDialect];
+  try {
+    return new Kysely({ dialect: await openDialect(config) });
+  } catch (cause) {
+    throw new OperatorError(
+      `Cannot open the database at ${setting}: ${cause.message || cause.code}`,
+      { cause }
+    );
+  }
 }

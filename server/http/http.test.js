@@ -7,7 +7,8 @@ import { brotliCompressSync } from 'node:zlib';
 import { startTestServer } from '../testing/startTestServer.js';
 
 const SCRIPT = `index-${'0a'.repeat(16)}.js`;
-const folder = await mkdtemp(path.join(tmpdir(), 'cosplay-web-'));
+// An installed package is often under a hidden folder, such as ~/.npm.
+const folder = await mkdtemp(path.join(tmpdir(), '.cosplay-web-'));
 const root = path.join(folder, 'dist');
 await mkdir(root);
 await writeFile(path.join(folder, 'outside.txt'), 'private');

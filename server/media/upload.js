@@ -15,7 +15,7 @@ function checkQuota(app, user, bytes) {
   throw refusal(413, 'quota', {
     limit: inWords(storageBytes),
     context: currentPlan(user, app.now()) === 'free' ? undefined : 'subscriber',
-    details: { paywallUrl: `${app.config.publicUrl}/app/paywall?reason=storage` },
+    details: { paywallUrl: `${app.config.publicUrl}/app/subscription?reason=storage` },
   });
 }
 

@@ -78,7 +78,7 @@ test('a free user at 499 MB cannot upload a 5 MB image, and a subscriber can', a
   const { status, body } = await free.post('/media', photo);
   assert.deepEqual([status, body.code], [413, 'quota']);
   assert.match(body.message, /500 MB of storage.*subscribe/);
-  assert.equal(body.paywallUrl, `${server.url}/app/paywall?reason=storage`);
+  assert.equal(body.paywallUrl, `${server.url}/app/subscription?reason=storage`);
   assert.equal(await usedBy(free), 499 * MB);
 
   const subscriber = await signUp(server, { plan: 'pro', storageUsedBytes: 499 * MB });
