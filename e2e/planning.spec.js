@@ -97,7 +97,7 @@ test('acceptance 3: 60 ordered and 50 done against 100 shows 110 and a red bar',
   });
   const bar = page.getByRole('img', { name: /spent/ }).locator('div').first();
   await expect(card('$110 of $100')).toContainText('$10 over budget');
-  await expect(bar).toHaveCSS('background-color', rgb(palettes.cream.danger));
+  await expect(bar).toHaveCSS('background-color', rgb(palettes.cream['danger-fill']));
 
   await button('Status of Wig: Ordered, $60.00').click();
   await button('To Buy').click();
@@ -169,7 +169,7 @@ test('a task form keeps typing, asks before losing it, and every change can be u
   const { edits, archerId } = wardrobe();
   await page.clock.install({ time: NOW });
   await openAsGuest(page, edits, `/app/projects/${archerId}`);
-  await expect(text('2 tasks a week to finish. Lately 2 a week: on track.')).toBeVisible();
+  await expect(text(/2 tasks a week to finish\s*On track: lately 2 a week/)).toBeVisible();
   await look(page, 'project');
 
   await card('Silver lace-front wig').click();

@@ -1,7 +1,9 @@
 import { View } from 'react-native';
+import { CountDot } from '../components/ui/Badge';
 import { Icon } from '../components/ui/Icon';
 import { Tap } from '../components/ui/Tap';
 import { Text } from '../components/ui/Text';
+import { useFriends } from '../hooks/useFriends';
 import { t } from '../utils/i18n';
 
 const ICONS = {
@@ -13,6 +15,7 @@ const ICONS = {
 };
 
 export function TabBar({ state, navigation, insets }) {
+  const waiting = { Friends: useFriends().circle.incoming.length };
   return (
     <View
       role="tablist"
@@ -32,6 +35,7 @@ export function TabBar({ state, navigation, insets }) {
             onPress={() => navigation.navigate(name)}>
             <View className={`rounded-full px-4 py-1 ${selected ? 'bg-soft' : ''}`}>
               <Icon name={ICONS[name]} size={21} tone={tone} />
+              <CountDot count={waiting[name]} />
             </View>
             <Text variant="tiny" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {title}

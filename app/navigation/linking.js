@@ -1,4 +1,4 @@
-import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { serverUrl } from '../device/serverUrl';
 import { routes } from './routes';
@@ -22,7 +22,12 @@ export const linking = {
       ...Object.fromEntries(routes.map(({ name, path }) => [name, path])),
     },
   },
-  getStateFromPath: (path, config) => getStateFromPath(path.replace(BASE, ''), config),
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path.replace(BASE, ''), config);
+    // Left in, the shortened path would be written back to the address bar.
+    if (state) delete findFocusedRoute(state).path;
+    return state;
+  },
   getPathFromState(state, config) {
     const path = getPathFromState(state, config);
     return path === '/' ? path : `/app${path}`;

@@ -1,5 +1,6 @@
 import { limitsFor } from '../../core/plans';
 import { BUILD_ORDERS, sorted } from '../../core/planning/order';
+import { ownsProject } from '../../core/records/owner';
 import { remember } from '../../core/remember';
 import { lockedProjectIds } from '../../core/sync/lockedProjects';
 import { useSession } from './session';
@@ -40,7 +41,7 @@ export const allBuilds = buildsWhere(() => true);
 export const activeBuilds = buildsWhere((project) => !project.archived);
 export const archivedBuilds = buildsWhere((project) => project.archived);
 
-export const isOwn = ({ ownerId }) => !ownerId || ownerId === useSession.getState().user?.id;
+export const isOwn = (project) => ownsProject(project, useSession.getState().user?.id);
 
 const currentLimits = () => limitsFor(useSession.getState().user, new Date());
 const ownActive = remember((projects) => projects.filter((p) => isOwn(p) && !p.archived));

@@ -1,7 +1,7 @@
 import { SplitBar } from './SplitBar';
 
 /** Spending against the budget. Once the forecast passes the budget, a notch shows where it was. */
-export function BudgetBar({ purse, className }) {
+export function BudgetBar({ purse, className = 'h-2' }) {
   const { budget, overBy, forecastOverBy, currency } = purse;
   const { spent, toPay, forecast } = budget === null ? purse : purse.covered;
   return (
@@ -12,7 +12,7 @@ export function BudgetBar({ purse, className }) {
       notch={forecastOverBy > 0 ? budget : undefined}
       isOver={overBy > 0}
       currency={currency}
-      className={className}
+      className={`bg-chip ${className}`}
     />
   );
 }

@@ -34,7 +34,8 @@ function Pace({ build }) {
           {pace.isLastWeek
             ? t('project.pace.lastWeek', { count: pace.open })
             : t('project.pace.needed', { count: pace.neededPerWeek })}
-        </Text>{' '}
+        </Text>
+        {'\n'}
         {t(`project.pace.${pace.verdict}`, { rate: decimal(pace.recentPerWeek) })}
       </Text>
     </View>

@@ -3,9 +3,9 @@ import { shortMoney } from '../../utils/format';
 import { t } from '../../utils/i18n';
 
 /** Solid for what is spent and pale for what is still to pay. A `notch` marks an amount on it. */
-export function SplitBar({ spent, toPay, scale, notch, isOver, currency, className = 'h-2' }) {
+export function SplitBar({ spent, toPay, scale, notch, isOver, currency, className = 'h-2.5' }) {
   const share = (mils) => `${scale > 0 ? (mils * 100) / scale : 0}%`;
-  const fill = isOver ? 'bg-danger' : 'bg-accent';
+  const fill = isOver ? 'bg-danger-fill' : 'bg-accent';
   return (
     <View
       accessible
@@ -14,7 +14,7 @@ export function SplitBar({ spent, toPay, scale, notch, isOver, currency, classNa
         spent: shortMoney(spent, currency),
         toPay: shortMoney(toPay, currency),
       })}
-      className={`flex-row overflow-hidden rounded-full bg-chip ${className}`}>
+      className={`flex-row overflow-hidden rounded-full ${className}`}>
       <View className={fill} style={{ width: share(spent) }} />
       <View className={`opacity-40 ${fill}`} style={{ width: share(toPay) }} />
       {notch !== undefined && (

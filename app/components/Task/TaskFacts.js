@@ -32,7 +32,7 @@ export function TaskFacts({ task, project, place }) {
       <View className="pt-[3px]">
         <Icon name={TYPE_ICONS[task.type]} size={13} tone={task.type} />
       </View>
-      <Text variant="small" tone="quiet" numberOfLines={2} className="flex-1">
+      <Text variant="small" tone="quiet" className="shrink">
         <Text variant="smallStrong" tone={task.type}>
           {t(`task.type.${task.type}`)}
         </Text>
@@ -42,8 +42,12 @@ export function TaskFacts({ task, project, place }) {
             {due.text}
           </Text>
         )}
-        {place ? DOT + place : null}
       </Text>
+      {Boolean(place) && (
+        <Text variant="small" tone="quiet" numberOfLines={1} className="flex-1">
+          {`· ${place}`}
+        </Text>
+      )}
     </View>
   );
 }

@@ -20,3 +20,15 @@ export function Badge({ text, tone = 'accent-ink' }) {
     </View>
   );
 }
+
+/** A number at the top corner of its parent, when there is something to count. */
+export function CountDot({ count }) {
+  if (!count) return null;
+  return (
+    <View className="absolute -right-0.5 -top-0.5 min-w-5 items-center rounded-full bg-accent px-1 py-0.5">
+      <Text variant="tiny" tone="on-accent" maxFontSizeMultiplier={1.3}>
+        {count}
+      </Text>
+    </View>
+  );
+}

@@ -13,7 +13,12 @@ import { Text } from './Text';
 
 function AndroidDayPicker({ start, onPick, onClose }) {
   return (
-    <DateTimePicker value={start} onValueChange={(_, date) => onPick(date)} onDismiss={onClose} />
+    <DateTimePicker
+      display="default"
+      value={start}
+      onValueChange={(_, date) => onPick(date)}
+      onDismiss={onClose}
+    />
   );
 }
 
