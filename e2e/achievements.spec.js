@@ -48,7 +48,7 @@ test('acceptance 12: a first finished task cheers "First Stitch" once, and unloc
   await page.clock.fastForward(10_000);
   await page.getByRole('button', { name: 'Profile' }).click();
   await expect(page.getByRole('button', { name: /, (un)?locked$/ })).toHaveCount(42);
-  await badgeOn(page, 'unlocked').scrollIntoViewIfNeeded();
+  await badgeOn(page, 'unlocked').evaluate((badge) => badge.scrollIntoView());
   await screenshot(page, 'achievements');
   await badgeOn(page, 'unlocked').click();
   await expect(page.getByText('Finish your first task.')).toBeVisible();

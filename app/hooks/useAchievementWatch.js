@@ -15,7 +15,7 @@ function cheer([first, ...more]) {
   showCheer({
     title: first.title,
     text: t(`achievements.${more.length > 0 ? 'cheerWithMore' : 'cheer'}`, { count: more.length }),
-    art: <AchievementBadge achievement={first} size={48} />,
+    art: <AchievementBadge achievement={first} size={48} outlined />,
   });
 }
 

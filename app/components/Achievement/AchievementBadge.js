@@ -35,16 +35,18 @@ const SHAPES = Object.fromEntries(
 );
 const STITCHING = 'M0 -31A31 31 0 1 1 0 31A31 31 0 1 1 0 -31';
 
-export function AchievementBadge({ achievement, locked, size = 56 }) {
+/** `outlined` gives it a white edge, for a coloured ground. */
+export function AchievementBadge({ achievement, locked, outlined, size = 56 }) {
   const { colors } = useTheme();
   const { path, cloth, edge } = SHAPES[achievement.family];
+  const rim = outlined ? fixedColors.paper : edge;
   return (
     <View aria-hidden className="items-center justify-center">
       <Svg width={size} height={size} viewBox="-50 -50 100 100">
         <Path
           d={path}
           fill={locked ? colors.other : cloth}
-          stroke={locked ? colors.other : edge}
+          stroke={locked ? colors.other : rim}
           strokeWidth={4}
           opacity={locked ? 0.2 : 1}
         />

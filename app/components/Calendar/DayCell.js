@@ -37,7 +37,7 @@ function Cell(props) {
       className="flex-1 items-center gap-0.5 py-0.5"
       style={SEVEN_ACROSS}
       onPress={() => onSelect(day)}>
-      <View className={`h-8 w-8 items-center justify-center rounded-badge border-card ${face}`}>
+      <View className={`h-8 w-8 items-center justify-center rounded-badge border-[1.5px] ${face}`}>
         <Text variant={inMonth ? 'smallStrong' : 'small'} tone={tone} maxFontSizeMultiplier={1.4}>
           {Number(day.slice(-2))}
         </Text>

@@ -10,7 +10,7 @@ export function TypeDot({ type, done }) {
   return (
     <View
       testID={`dot-${type}`}
-      className="h-[7px] w-[7px] rounded-full border-card"
+      className="h-[7px] w-[7px] rounded-full border-[1.5px]"
       style={{ borderColor: color, backgroundColor: done ? undefined : color }}
     />
   );
