@@ -1,7 +1,7 @@
 import { mascotSvg } from '../../core/theme/mascot';
 
-const DUSK = { sky: ['#FFD79B', '#FFA75C', '#F08E88'], moon: '#FFF3D6', halo: '#FFFFFF' };
-const NIGHT = { sky: ['#211C3D', '#4A3168', '#B4626F'], moon: '#FFE3AE', halo: '#FFD79B' };
+const DUSK = { sky: ['#F2918F', '#FFA75C', '#FFDD9C'], moon: '#FFF3D6', halo: '#FFFFFF' };
+const NIGHT = { sky: ['#211C3D', '#4A3168', '#7C4C86'], moon: '#FFE3AE', halo: '#FFD79B' };
 const FLAG_COLORS = ['#FFF8EA', '#5CA6E8', '#E5696F', '#6CC79A', '#B79BEA'];
 
 const fill = (d, color, opacity = 1) => `<path d="${d}" fill="${color}" opacity="${opacity}"/>`;
@@ -111,7 +111,7 @@ const NOTIONS = [
 
 const THREAD = line(
   'M148 356C176 300 96 306 108 262s70-20 44 10-22-50 34-38',
-  '#FFF8EA',
+  '#E5696F',
   2.4,
   '7 8'
 );
@@ -127,9 +127,9 @@ export function welcomeScene(isDark, id) {
   const { sky, moon, halo } = isDark ? NIGHT : DUSK;
   const stops = sky.map((color, index) => `<stop offset="${index / 2}" stop-color="${color}"/>`);
   return [
-    '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 390 520" preserveAspectRatio="xMidYMax slice">',
+    '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 -80 390 600" preserveAspectRatio="xMidYMax slice">',
     `<defs><linearGradient id="${skyId}" x1="0" y1="0" x2="0" y2="1">${stops.join('')}</linearGradient></defs>`,
-    box(0, 0, 390, 520, 0, `url(#${skyId})`),
+    box(0, -80, 390, 600, 0, `url(#${skyId})`),
     disc(238, 280, 190, halo, 0.09),
     disc(238, 280, 156, halo, 0.14),
     disc(238, 280, 124, moon),

@@ -29,6 +29,9 @@ const code = z.string(codeProblem).overwrite(digitsIn).length(CODE_LENGTH, codeP
 export const emailSchema = z.object({ email });
 export const emailAndCodeSchema = z.object({ email, code });
 
+/** `printed` is true on a development server, which prints codes instead of mailing them. */
+export const codeSentSchema = z.object({ printed: z.boolean() });
+
 export const userSchema = z.object({
   id,
   username: z.string(),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import {
+  codeSentSchema,
   emailAndCodeSchema,
   emailSchema,
   guestOverflowSchema,
@@ -34,11 +35,15 @@ export default async function authRoutes(app) {
     '/auth/email-code',
     {
       config,
-      schema: { summary: 'Mail a sign-in code', body: emailSchema, response: { 202: z.object() } },
+      schema: {
+        summary: 'Mail a sign-in code',
+        body: emailSchema,
+        response: { 202: codeSentSchema },
+      },
     },
     async (request, reply) => {
       await sendEmailCode(app, request);
-      return reply.code(202).send({});
+      return reply.code(202).send({ printed: !app.config.auth.smtpUrl });
     }
   );
 

@@ -11,7 +11,7 @@ import { CodeBoxes } from './CodeBoxes';
 const RESEND_AFTER_MS = 30_000;
 
 /** Takes the mailed code, and checks it as soon as its last digit is in. */
-export function CodeStep({ sent: { email, at }, onCode, onResend, onBack }) {
+export function CodeStep({ sent: { email, printed, at }, onCode, onResend, onBack }) {
   const [code, setCode] = useState('');
   const wait = useCountdown(at + RESEND_AFTER_MS);
   const resend = useMutation({ mutationFn: () => onResend({ email }) });
@@ -38,7 +38,7 @@ export function CodeStep({ sent: { email, at }, onCode, onResend, onBack }) {
         value={code}
         onChange={type}
         error={(resend.error ?? check.error)?.message}
-        hint={t('account.code.hint', { minutes: CODE_MINUTES })}
+        hint={t(printed ? 'account.code.printed' : 'account.code.hint', { minutes: CODE_MINUTES })}
       />
       <View className="gap-2">
         {code.length === CODE_LENGTH && (

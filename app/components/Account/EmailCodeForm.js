@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { emailSchema } from '../../../core/accounts/schemas';
+import { codeSentSchema, emailSchema } from '../../../core/accounts/schemas';
 import { api } from '../../store/api';
 import { t } from '../../utils/i18n';
 import { Button } from '../ui/Button';
@@ -9,8 +9,8 @@ import { FormText } from '../ui/TextField';
 import { CodeStep } from './CodeStep';
 
 async function requestCode({ email }) {
-  await api.post('/auth/email-code', { email });
-  return { email, at: Date.now() };
+  const { printed } = codeSentSchema.parse(await api.post('/auth/email-code', { email }));
+  return { email, printed, at: Date.now() };
 }
 
 /** Proves an address: asks for it, mails a code, then awaits `onCode({ email, code })`. */
