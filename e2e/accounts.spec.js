@@ -160,12 +160,12 @@ base(
     await expect.poll(() => stored().execute()).toHaveLength(12);
 
     await goOffline(page);
-    await button(page, 'Back').click();
+    await button(page, /^Back$/).click();
     await page.getByRole('tab', { name: 'Projects' }).click();
     await button(page, /Knight 0/).click();
     await field(page, 'Add a task').fill('Pauldrons');
     await field(page, 'Add a task').press('Enter');
-    await button(page, 'Back').click();
+    await button(page, /^Back$/).click();
     await button(page, /^Profile$/).click();
     await button(page, 'Settings').click();
     await button(page, 'Sign out').click();
