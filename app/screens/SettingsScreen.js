@@ -44,6 +44,14 @@ export function SettingsScreen({ navigation }) {
         <DevicePreferences />
         <SettingsGroup title={t('account.settings.planAndData')}>
           <SubscriptionRow />
+          {user && (
+            <MenuRow
+              icon="refresh-cw"
+              title={t('account.settings.sync')}
+              detail={t('account.settings.syncDetail')}
+              onPress={() => navigation.navigate('NotSaved')}
+            />
+          )}
           <MenuRow
             icon="archive"
             title={t('account.settings.backup')}

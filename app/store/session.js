@@ -51,17 +51,17 @@ async function readStored() {
 }
 
 async function open() {
-  const [stored, token] = await Promise.all([readStored(), tokenStore.read(), openServerAnswers()]);
+  const [stored] = await Promise.all([readStored(), openServerAnswers()]);
   if (stored.status !== 'account') {
     useSession.setState(stored);
     // iOS keeps the keychain when the app is removed, so a new install can find an old token.
-    if (token) await tokenStore.clear();
-  } else if (token) {
-    api.authorize(token, expire);
-    useSession.setState(stored);
-  } else {
-    await expire();
+    await tokenStore.clear().catch(() => {});
+    return;
   }
+  // A keychain that can't be read may only be locked, so nothing stored is changed here.
+  const token = await tokenStore.read().catch(() => null);
+  api.authorize(token, token ? expire : undefined);
+  useSession.setState(token ? stored : { ...SIGNED_OUT, expired: true });
 }
 
 let opening;
@@ -73,6 +73,8 @@ export const continueAsGuest = () => remember({ status: 'guest' });
 export async function startSession(answer) {
   const { token, user } = signedInSchema.parse(answer);
   const session = { status: 'account', user, expired: false };
+  // Whoever was here before may not have signed out.
+  if (useSession.getState().expired) await forgetServerAnswers();
   await store(session);
   await tokenStore.write(token);
   api.authorize(token, expire);
