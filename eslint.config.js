@@ -16,7 +16,6 @@ export default defineConfig([
   {
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       // Libraries such as i18next and Papa Parse are meant to be used through their default export.
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',

@@ -3,9 +3,12 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
-const fromRoot = (folder) => path.resolve(__dirname, '..', folder);
 
-config.watchFolders = [__dirname, fromRoot('core'), fromRoot('node_modules')];
+// Metro's dev server hands the repository's files to anyone on the network who asks for them.
+const serverData = path.resolve(__dirname, '..', process.env.DATA_DIR || 'data');
+const escaped = serverData.replace(/[^\w/]/g, '\\$&');
+config.resolver.blockList.push(new RegExp(`^${escaped}([\\\\/]|$)`));
+
 config.resolver.assetExts.push('wasm');
 
 // zod re-exports its messages in every language, 300 kB that Metro cannot tell are unused.
