@@ -2,7 +2,7 @@ import { ZipPassThrough } from 'fflate';
 import { z } from 'zod';
 import { defineMessages } from '../messages.js';
 import { id, instant } from '../records/fields.js';
-import { KINDS, RECORD_SCHEMAS, imageKeysOf } from '../records/kinds.js';
+import { KINDS, RECORD_SCHEMAS } from '../records/kinds.js';
 
 // A backup is a ZIP archive of uncompressed files. docs/import-export.md describes it.
 export const FORMAT = 'cosplay-planner-backup';
@@ -26,11 +26,6 @@ export const contentsSchema = z.object({
 });
 export const checksumsSchema = z.record(z.string(), z.int());
 
-export function pictureKeysIn(records) {
-  const keysOf = (kind) => records[kind].flatMap((record) => imageKeysOf(kind, record));
-  return [...new Set(KINDS.flatMap(keysOf))];
-}
-
 /** The CRC-32 that the archive itself gives these bytes. */
 export function checksumOf(bytes) {
   const entry = new ZipPassThrough('');
@@ -52,6 +47,7 @@ const say = defineMessages('backup', {
 export class BackupError extends Error {
   constructor(code, values) {
     super(say(code, values));
+    this.name = 'BackupError';
     this.code = code;
   }
 }

@@ -1,5 +1,6 @@
 import { strFromU8 } from 'fflate';
 import { unzipRaw } from 'unzipit';
+import { pictureKeysIn } from './contents.js';
 import {
   BackupError,
   CHECKSUMS_FILE,
@@ -11,7 +12,6 @@ import {
   contentsSchema,
   headerSchema,
   pictureFile,
-  pictureKeysIn,
 } from './format.js';
 
 async function listEntries({ size, read }) {

@@ -1,7 +1,7 @@
-import { KINDS, imageKeysOf } from '../records/kinds.js';
+import { KINDS } from '../records/kinds.js';
 import { isGoingSoon } from '../sync/going.js';
+import { contentsOf, pictureKeysIn } from './contents.js';
 import { copyOfId, copyOfPictureKey, lineageOf, lineageOfPicture } from './lineage.js';
-import { ownRecords } from './writeBackup.js';
 
 // An event plan is named after its event, and an achievement by its code, for everyone.
 const NAMED_ALIKE = ['eventPlan', 'achievement'];
@@ -21,8 +21,7 @@ function indexPresent(present) {
 
 /** Gives each picture its key here, and collects those that must be copied from the file. */
 function planPictures(backup, present, { isSameOwner, freshId }) {
-  const inUse = KINDS.flatMap((kind) => present[kind].flatMap((one) => imageKeysOf(kind, one)));
-  const held = new Map(inUse.map((key) => [lineageOfPicture(key), key]));
+  const held = new Map(pictureKeysIn(present).map((key) => [lineageOfPicture(key), key]));
   const copies = new Map();
   const lost = new Set();
   function keyFor(key) {
@@ -39,7 +38,8 @@ function planPictures(backup, present, { isSameOwner, freshId }) {
 }
 
 function relinked(kind, record, { projectIdFor, keyFor, isMember }) {
-  if (kind === 'project') return { ...record, coverKey: record.coverKey && keyFor(record.coverKey) };
+  if (kind === 'project')
+    return { ...record, coverKey: record.coverKey && keyFor(record.coverKey) };
   if (kind === 'task') {
     const projectId = projectIdFor(record.projectId);
     if (!projectId) return null;
@@ -76,7 +76,7 @@ function keepWithin(limit, { edits, present, counts, change }) {
 export function planRestore(backup, { stash, limits, today, freshId }) {
   const ownerId = stash.ownerId();
   const isSameOwner = ownerId !== null && ownerId === backup.ownerId;
-  const live = ownRecords(stash);
+  const live = contentsOf(stash);
   const present = { ...live, task: [...stash.hiddenTasks(), ...live.task] };
   const find = indexPresent(present);
   const pictures = planPictures(backup, live, { isSameOwner, freshId });
@@ -120,7 +120,10 @@ export function planRestore(backup, { stash, limits, today, freshId }) {
     pictures: pictures.copies,
     pictureBytes: sizes.reduce((sum, size) => sum + size, 0),
     lostPictures: pictures.lost.size,
-    kept: KINDS.reduce((sum, kind) => sum + backup.records[kind].filter((one) => isKept(kind, one)).length, 0),
+    kept: KINDS.reduce(
+      (sum, kind) => sum + backup.records[kind].filter((one) => isKept(kind, one)).length,
+      0
+    ),
     archived: limited('project', limits.activeProjects, isActive, { archived: true }),
     notGoing: limited('eventPlan', limits.goingEvents, isGoing, { going: false }),
   };

@@ -1,5 +1,5 @@
 import { Zip, ZipPassThrough, strToU8 } from 'fflate';
-import { KINDS } from '../records/kinds.js';
+import { pictureKeysIn } from './contents.js';
 import {
   BackupError,
   CHECKSUMS_FILE,
@@ -9,15 +9,7 @@ import {
   RECORDS_FILE,
   VERSION,
   pictureFile,
-  pictureKeysIn,
 } from './format.js';
-
-/** Everything in the stash but other people's projects, which are theirs to keep. */
-export function ownRecords(stash) {
-  const records = Object.fromEntries(KINDS.map((kind) => [kind, stash.list(kind)]));
-  const project = records.project.filter(({ ownerId }) => !ownerId || ownerId === stash.ownerId());
-  return { ...records, project, task: project.flatMap(({ id }) => stash.tasksOf(id)) };
-}
 
 function startArchive(write, now) {
   const chunks = [];

@@ -79,7 +79,8 @@ function joinContinuations(entries) {
 /** Where the other prices have their sign, "Buttons - 6" may as well be a count. */
 function doubtBareNumber(entry) {
   const { price, text, task } = entry;
-  const isBare = price && !price.code && !price.isMarked && /^\d+$/.test(text.slice(...price.spans[0]));
+  const isBare =
+    price && !price.code && !price.isMarked && /^\d+$/.test(text.slice(...price.spans[0]));
   if (!isBare || !Number(task.cost) || kindOfLabel(task.title)) return entry;
   const message = say('bare_number', { text: text.slice(...price.spans[0]) });
   return { ...entry, price: { ...price, code: 'bare_number', message } };
@@ -97,7 +98,9 @@ function readAll(lines, options) {
   const bare = lines.map((line) => readEntry(line, { ...options, bareCosts: true }));
   const priced = bare.filter((entry) => entry.isPriced).map((entry) => entry.task);
   // "Bracer 1", "Bracer 2" are numbered, not priced.
-  const areCosts = new Set(priced.map(({ title }) => title)).size > priced.length * 0.8 && priced.some(({ cost }) => cost > 4);
+  const areCosts =
+    new Set(priced.map(({ title }) => title)).size > priced.length * 0.8 &&
+    priced.some(({ cost }) => cost > 4);
   return areCosts && priced.length >= entries.length * 0.6 ? bare : entries;
 }
 

@@ -7,7 +7,8 @@ const isTaskLike = (entry) => Boolean(entry) && !entry.label;
 const hasOwnFacts = (entry) => entry.isPriced || entry.hasBox || entry.task.link;
 
 const CHATTER = /^(?:hi|hey|hello|here|thanks|thank you|hope|this is|i)\b/i;
-const SUMMING_UP = /^(?:all in|in total|overall|altogether)\b|^(?:i|we)\b.*\b(?:total|altogether)\b/i;
+const SUMMING_UP =
+  /^(?:all in|in total|overall|altogether)\b|^(?:i|we)\b.*\b(?:total|altogether)\b/i;
 
 function kindOfProse({ text, isItem, isPriced }) {
   const words = text.split(' ').length;
@@ -77,7 +78,8 @@ export function markKinds(entries) {
   entries.forEach((entry, index) => {
     entry.kind = entry.label ?? (isHeading(entries, index, style) ? 'heading' : 'task');
     // A heading that is known only by what hangs under it ends where that does.
-    const isByShape = entry.kind === 'heading' && !entry.isMarked && (entry.isPriced || entry.isItem);
+    const isByShape =
+      entry.kind === 'heading' && !entry.isMarked && (entry.isPriced || entry.isItem);
     entry.reach = (isByShape && childrenOf(entries, index).length) || Infinity;
   });
 }

@@ -16,7 +16,13 @@ function sectionUnder(heading, above) {
 }
 
 function toTask(entry, section, dueDate) {
-  const task = { ...BLANK_TASK, ...entry.task, piece: section.piece ?? null, dueDate, notes: entry.working ?? '' };
+  const task = {
+    ...BLANK_TASK,
+    ...entry.task,
+    piece: section.piece ?? null,
+    dueDate,
+    notes: entry.working ?? '',
+  };
   if (!section.status || entry.hasStatus) return task;
   if (section.status === 'to_buy') task.type = 'buy';
   return { ...task, status: section.status === 'open' ? task.status : section.status };

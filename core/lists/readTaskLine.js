@@ -29,7 +29,10 @@ function cutOut(text, spans) {
 function tidy(text) {
   const parts = text
     .replace(RegExp(`[(\\[][\\s${CUT}=]*[)\\]]`, 'g'), CUT)
-    .replace(RegExp(`(?:->|→) ?(?=${CUT})|\\b(?:(?:\\d+ )?for|at|costs?|price|total):? ?(?=${CUT})`, 'gi'), '')
+    .replace(
+      RegExp(`(?:->|→) ?(?=${CUT})|\\b(?:(?:\\d+ )?for|at|costs?|price|total):? ?(?=${CUT})`, 'gi'),
+      ''
+    )
     .replace(RegExp(`(?<=${CUT}) ?(?:total\\b|for |[.!]$)`, 'gi'), '')
     .split(CUT);
   return parts
@@ -39,7 +42,7 @@ function tidy(text) {
     .replace(/^,? /, '');
 }
 
- /** How a cost was worked out, "3 yd x $5", is worth having in the shop. */
+/** How a cost was worked out, "3 yd x $5", is worth having in the shop. */
 function workingOf(text, spans) {
   const working = spans.length > 0 ? text.slice(spans[0][0], spans.at(-1)[1]) : '';
   return /\d[^\d.,' ].*\d|\d \D.*\d|\/|each/.test(working) ? text : '';

@@ -46,7 +46,8 @@ function parse(text, delimiter, { limit, quoteChar = '"' }) {
 
 function headingScore({ cells }) {
   const filled = cells.slice(0, MAX_COLUMNS).filter(Boolean);
-  if (filled.length < 2 || filled.some((cell) => cell.length > 80 || looksLikeAmount(cell))) return 0;
+  if (filled.length < 2 || filled.some((cell) => cell.length > 80 || looksLikeAmount(cell)))
+    return 0;
   const fields = new Set(filled.map((cell) => readHeading(cell).field).filter(Boolean));
   return fields.size >= 2 || fields.has('title') || fields.has('cost') || fields.has('price')
     ? fields.size
@@ -63,7 +64,10 @@ function findHeader(records) {
 
 /** Prose puts a space after a comma, and a price has a digit on both sides of one. */
 function hasCommasOfItsOwn(sample) {
-  const lines = sample.replace(/"[^"]*"/g, 'text').split('\n').filter((line) => line.includes(','));
+  const lines = sample
+    .replace(/"[^"]*"/g, 'text')
+    .split('\n')
+    .filter((line) => line.includes(','));
   return lines.filter((line) => /, |^[^,]*\d,[\d-]/.test(line)).length * 2 >= lines.length;
 }
 

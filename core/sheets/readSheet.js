@@ -1,4 +1,10 @@
-import { headingText, isRemark, isShouted, kindOfLabel, withoutPlanWords } from '../lists/lineKinds.js';
+import {
+  headingText,
+  isRemark,
+  isShouted,
+  kindOfLabel,
+  withoutPlanWords,
+} from '../lists/lineKinds.js';
 import { dayOrderOf } from '../lists/readDay.js';
 import { BLANK_TASK, textProblems } from '../lists/rows.js';
 import { toMils } from '../money/mils.js';
