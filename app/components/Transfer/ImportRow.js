@@ -15,7 +15,7 @@ function TaskLine({ row, project }) {
   const { task, problems } = row;
   const isUnread = (field) => problems.some((problem) => problem.field === field);
   const mils = toMils(task.cost);
-  const frame = problems.length > 0 ? 'border-warn bg-warn-soft' : 'border-line bg-card';
+  const frame = problems.length > 0 ? 'border-warn bg-card' : 'border-line bg-card';
   return (
     <View className={`gap-1 rounded-row border px-3.5 py-2.5 ${frame}`}>
       <View className="flex-row items-center gap-3">
