@@ -11,6 +11,8 @@ module.exports = {
   content: { relative: true, files: ['./App.js', './{components,navigation,screens}/**/*.js'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // React Native Web has its own reset, and Tailwind's would grey out placeholders.
+  corePlugins: { preflight: false },
   theme: {
     colors: { transparent: 'transparent', ...fixedColors, ...Object.fromEntries(themed) },
     spacing: { px: '1px', ...spacing },

@@ -15,6 +15,7 @@ export function DayInput({ label, value, onChange, disabled }) {
         minWidth: 0,
         minHeight: 48,
         background: 'none',
+        border: 'none',
         outline: 'none',
         font: '1rem Poppins_400Regular',
         color: value ? colors.ink : colors.quiet,

@@ -9,7 +9,7 @@ export function Input({ className = '', ...props }) {
       placeholderTextColor={colors.quiet}
       cursorColor={colors['accent-ink']}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      className={`min-w-0 font-regular text-[1rem] text-ink web:outline-none web:placeholder:text-quiet ${className}`}
+      className={`min-w-0 font-regular text-[1rem] text-ink web:outline-none ${className}`}
       {...props}
     />
   );
