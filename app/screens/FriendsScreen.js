@@ -1,9 +1,11 @@
+import { useDeferredValue } from 'react';
 import { AccountNeeded } from '../components/Account/AccountNeeded';
 import { FeedList } from '../components/Feed/FeedList';
 import { FriendList } from '../components/People/FriendList';
 import { MetLink } from '../components/People/MetLink';
 import { RequestList } from '../components/People/RequestList';
 import { TabHeader } from '../components/TabHeader';
+import { AddButton } from '../components/ui/AddButton';
 import { IconButton } from '../components/ui/IconButton';
 import { PillTabs } from '../components/ui/PillTabs';
 import { Screen } from '../components/ui/Screen';
@@ -16,7 +18,8 @@ const SEGMENTS = { feed: FeedList, friends: FriendList, requests: RequestList };
 export function FriendsScreen({ navigation, route }) {
   const { circle, myId } = useFriends();
   const segment = Object.keys(SEGMENTS).find((name) => name === route.params?.segment) ?? 'feed';
-  const Segment = SEGMENTS[segment];
+  // The pill answers the tap at once, and its list follows.
+  const Segment = SEGMENTS[useDeferredValue(segment)];
   const counts = { friends: circle.friends.length, requests: circle.incoming.length };
   const tabs = Object.keys(SEGMENTS).map((value) => ({
     value,
@@ -31,13 +34,6 @@ export function FriendsScreen({ navigation, route }) {
         label={t('scan.title')}
         onPress={() => navigation.navigate('Scan')}
       />
-      {myId && (
-        <IconButton
-          icon="user-plus"
-          label={t('people.add')}
-          onPress={() => navigation.navigate('AddFriend')}
-        />
-      )}
     </TabHeader>
   );
   return (
@@ -51,6 +47,11 @@ export function FriendsScreen({ navigation, route }) {
             className="px-4 pb-2"
           />
           <Segment />
+          <AddButton
+            icon="user-plus"
+            label={t('people.add')}
+            onPress={() => navigation.navigate('AddFriend')}
+          />
         </>
       ) : (
         <Scroll className="">

@@ -6,10 +6,10 @@ import { PasteLinkSheet } from '../components/Scan/PasteLinkSheet';
 import { ScanResult } from '../components/Scan/ScanResult';
 import { Viewfinder } from '../components/Scan/Viewfinder';
 import { Button } from '../components/ui/Button';
+import { Chip } from '../components/ui/Chip';
 import { openDialog } from '../components/ui/dialogs';
 import { HeaderBar } from '../components/ui/Header';
 import { IconButton } from '../components/ui/IconButton';
-import { SwitchRow } from '../components/ui/MenuRow';
 import { Screen } from '../components/ui/Screen';
 import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useScanning } from '../hooks/useScanning';
@@ -21,7 +21,7 @@ const OtherWay = (props) => <Button small kind="outline" className="grow" {...pr
 export function ScanScreen({ navigation }) {
   const { access, ask, fail } = useCameraAccess();
   const scanning = useScanning();
-  const { result } = scanning;
+  const { result, asksEveryone } = scanning;
   const [torch, setTorch] = useState(false);
   const metCount = useStash((stash) => stash.list('met').length);
   const isOn = access === 'on';
@@ -49,19 +49,21 @@ export function ScanScreen({ navigation }) {
             hint={!result}
             torch={torch}
             onCode={scanning.onCameraCode}
-            onFail={fail}
-          />
+            onFail={fail}>
+            <Chip
+              role="checkbox"
+              icon={asksEveryone ? 'check-square' : 'square'}
+              title={t('scan.addEveryone')}
+              selected={asksEveryone}
+              onPress={() => scanning.setAsksEveryone(!asksEveryone)}
+            />
+          </Viewfinder>
         ) : (
           <CameraOff access={access} onRetry={ask} />
         )}
         <ScrollView className="max-h-[70%] grow-0">
-          <View className="gap-1">
+          <View className="gap-3">
             {result && <ScanResult result={result} onClose={scanning.clear} />}
-            <SwitchRow
-              title={t('scan.addEveryone')}
-              value={scanning.asksEveryone}
-              onChange={scanning.setAsksEveryone}
-            />
             <View className="flex-row flex-wrap gap-2">
               <OtherWay
                 icon="image"

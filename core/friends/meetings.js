@@ -1,7 +1,7 @@
 import { holdsTerm, searchTerm, standingWith } from './circle.js';
 
 export const needsLookUp = (met) => !met.person && !met.linkGone;
-export const newestMetFirst = (a, b) => Date.parse(b.metAt) - Date.parse(a.metAt);
+export const newestMetFirst = (a, b) => (a.metAt < b.metAt ? 1 : -1);
 
 /**
  * Where things stand with a scanned person: one of `standingWith`'s answers, or `gone` (the link

@@ -42,6 +42,7 @@ export function FeedList() {
   const empty = <NoFriendsYet title={t(`feed.${why}.title`)} text={t(`feed.${why}.text`)} />;
   return (
     <List
+      underButton
       data={items}
       renderItem={drawActivity}
       ListHeaderComponent={<QueryStatus query={query} />}

@@ -72,6 +72,7 @@ export function FriendList() {
   );
   return (
     <List
+      underButton
       data={shown}
       renderItem={drawFriend}
       ListHeaderComponent={header}

@@ -25,12 +25,13 @@ export function MeetingControl({ met, onAdd = () => metBook.ask(met.shareSlug) }
   }
   const notice = {
     gone: { icon: 'link', tone: 'warn' },
-    queued: { icon: 'clock', action: { title: t('people.do.cancel'), onPress: takeBack } },
+    queued: { icon: 'clock', action: { title: t('common.cancel'), onPress: takeBack } },
     needsAccount: {
       icon: 'clock',
       action: { title: t('people.createAccount'), onPress: () => withAccount() },
     },
   }[state];
   if (notice) return <Notice {...notice} text={t(`people.standing.${state}`)} />;
-  return <TieControl person={met.person} />;
+  // Asking back accepts their request, and unlike a plain Accept it can wait for a signal.
+  return <TieControl person={met.person} onAccept={onAdd} />;
 }

@@ -17,7 +17,7 @@ export function PersonName({ person, title, detail, size = 52, large }) {
         <Text variant={large ? 'heading' : 'strong'} numberOfLines={large ? 2 : 1}>
           {title ?? person.displayName}
         </Text>
-        <Text variant="small" tone="quiet" numberOfLines={2}>
+        <Text variant="small" tone="quiet" numberOfLines={large ? 3 : 1}>
           {detail ?? t('people.handle', { username: person.username })}
         </Text>
       </View>

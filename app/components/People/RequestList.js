@@ -43,6 +43,7 @@ export function RequestList() {
   );
   return (
     <List
+      underButton
       data={items}
       renderItem={drawItem}
       getItemType={typeOf}

@@ -31,7 +31,7 @@ function useTie(person) {
 }
 
 /** What can be done next about a person: add, accept or decline, cancel, unblock. */
-export function TieButtons({ person, small }) {
+export function TieButtons({ person, small, onAccept }) {
   const { standing, act, busy } = useTie(person);
   if (!OFFERS[standing]) return null;
   return (
@@ -44,7 +44,7 @@ export function TieButtons({ person, small }) {
           busy={busy === action}
           disabled={Boolean(busy)}
           className="grow"
-          onPress={() => act(action)}
+          onPress={(action === 'accept' && onAccept) || (() => act(action))}
           {...look}
         />
       ))}
@@ -53,7 +53,7 @@ export function TieButtons({ person, small }) {
 }
 
 /** Where things stand with a person, in words, and what can be done next. */
-export function TieControl({ person }) {
+export function TieControl({ person, onAccept }) {
   const { standing, act } = useTie(person);
   const isAsked = standing === 'outgoing';
   return (
@@ -62,11 +62,11 @@ export function TieControl({ person }) {
         <Notice
           {...NOTICES[standing]}
           text={t(`people.standing.${standing}`)}
-          action={isAsked && { title: t('people.do.cancel'), onPress: () => act('cancel') }}
+          action={isAsked && { title: t('common.cancel'), onPress: () => act('cancel') }}
           className="min-h-[52px]"
         />
       )}
-      {!isAsked && <TieButtons person={person} />}
+      {!isAsked && <TieButtons person={person} onAccept={onAccept} />}
     </View>
   );
 }

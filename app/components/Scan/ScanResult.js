@@ -1,8 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { copyText } from '../../device/share';
 import { useMeeting } from '../../hooks/useMeeting';
 import { useStash } from '../../hooks/useStash';
+import { profileQuery } from '../../store/people';
 import { moment } from '../../utils/format';
 import { t } from '../../utils/i18n';
 import { MeetingControl } from '../People/MeetingControl';
@@ -62,13 +64,15 @@ function detailOf({ person, metAt }, isNew, stalled) {
 
 function Meeting({ met, isNew, onClose }) {
   const { state, stalled } = useMeeting(met);
+  // The queue does the fetching.
+  const bio = useQuery({ ...profileQuery({ shareSlug: met.shareSlug }), enabled: false }).data?.bio;
   if (state === 'gone') return <Message kind="gone" onClose={onClose} />;
   const title = met.person?.displayName ?? t('scan.kept.title');
   const top = (
     <Tap className="flex-1 flex-row items-center gap-3" onPress={() => openMeeting(met)}>
       <PersonName
         large
-        size={64}
+        size={56}
         person={met.person}
         title={title}
         detail={detailOf(met, isNew, stalled)}
@@ -77,6 +81,11 @@ function Meeting({ met, isNew, onClose }) {
   );
   return (
     <ResultCard title={title} top={top} onClose={onClose}>
+      {Boolean(bio) && (
+        <Text variant="small" numberOfLines={2}>
+          {bio}
+        </Text>
+      )}
       <MeetingControl met={met} />
       <MetNote met={met} numberOfLines={2} />
     </ResultCard>
