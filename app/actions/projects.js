@@ -2,7 +2,7 @@ import { copyBuild } from '../../core/planning/copies';
 import { starterTasks } from '../../core/planning/starters';
 import { MAX_LENGTH } from '../../core/records/schemas';
 import { ask } from '../components/ui/dialogs';
-import { showToast, showUndo } from '../components/ui/toasts';
+import { hideToast, showToast, showUndo } from '../components/ui/toasts';
 import { newId } from '../device/ids';
 import { navigationRef } from '../navigation/navigationRef';
 import { buildOf, hasRoomForProject } from '../store/builds';
@@ -12,7 +12,11 @@ import { taskEdit } from './tasks';
 
 const projectEdit = (record) => ({ kind: 'project', record });
 
-export const openProject = ({ id }) => navigationRef.navigate('ProjectDetail', { projectId: id });
+export function openProject({ id }) {
+  hideToast();
+  navigationRef.navigate('ProjectDetail', { projectId: id });
+}
+
 export const explainProjectLimit = () => navigationRef.navigate('Paywall', { reason: 'projects' });
 
 /** Runs `action` if the plan allows one more active project, and opens the Paywall if not. */

@@ -2,7 +2,7 @@ import { copyTask } from '../../core/planning/copies';
 import { knownPiece, pieceKey } from '../../core/planning/groups';
 import { isDone, openingStatus, TASK_STATUSES, withStatus } from '../../core/tasks';
 import { showMenu } from '../components/ui/dialogs';
-import { showToast, showUndo, undoing } from '../components/ui/toasts';
+import { hideToast, showToast, showUndo, undoing } from '../components/ui/toasts';
 import { STATUS_ICONS } from '../constants/icons';
 import { tick } from '../device/haptics';
 import { newId } from '../device/ids';
@@ -13,7 +13,11 @@ import { t } from '../utils/i18n';
 
 export const taskEdit = (record) => ({ kind: 'task', record });
 
-export const openTask = (task) => navigationRef.navigate('TaskEdit', { taskId: task.id });
+export function openTask({ id }) {
+  // An Undo left over would cover the form, and then undo more than it names.
+  hideToast();
+  navigationRef.navigate('TaskEdit', { taskId: id });
+}
 
 export function addTask(projectId, fields) {
   const now = new Date();

@@ -16,8 +16,8 @@ export function SpentOfBudget({ purse, variant = 'heading' }) {
   );
 }
 
-function outlookOf({ budget, overBy, forecastOverBy, spare }) {
-  if (budget === null) return null;
+function outlookOf({ budget, forecast, overBy, forecastOverBy, spare }) {
+  if (budget === null || forecast === 0) return null;
   if (overBy > 0) return { line: 'over', mils: overBy, tone: 'danger' };
   if (forecastOverBy > 0) return { line: 'forecastOver', mils: forecastOverBy, tone: 'warn' };
   return { line: spare > 0 ? 'under' : 'exact', mils: spare, tone: 'good' };

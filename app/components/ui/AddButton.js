@@ -1,11 +1,16 @@
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
+import { useToastHeight } from './toasts';
 
 /** Floats over a list, which leaves room for it with `underButton`. */
 export function AddButton({ icon = 'plus', ...props }) {
+  const toastHeight = useToastHeight();
   return (
-    <Tap className="absolute bottom-4 right-4 rounded-[22px] shadow-lg" {...props}>
+    <Tap
+      className="absolute right-4 rounded-[22px] shadow-lg"
+      style={{ bottom: toastHeight > 0 ? toastHeight + 28 : 16 }}
+      {...props}>
       <Gradient className="h-[60px] w-[60px] items-center justify-center rounded-[22px]">
         <Icon name={icon} size={28} tone="on-accent" />
       </Gradient>

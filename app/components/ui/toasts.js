@@ -1,6 +1,7 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 import { t } from '../../utils/i18n';
 import { Gradient } from './Gradient';
 import { Tap } from './Tap';
@@ -12,6 +13,12 @@ const ABOVE_BARS = 84;
 
 // A cheer and a note share the one toast, so that an achievement never takes away an Undo.
 let showing = {};
+
+/** How much room the toast takes, so that a floating button can rise above it. */
+export const useToastHeight = create(() => 0);
+const measure = ({ nativeEvent }) => useToastHeight.setState(nativeEvent.layout.height, true);
+
+export const hideToast = () => Toast.hide();
 
 function present(part) {
   showing = { ...showing, ...part };
@@ -56,7 +63,7 @@ function Cheer({ title, text, art }) {
 
 function Note({ text, actions }) {
   const act = (action) => {
-    Toast.hide();
+    hideToast();
     action.onPress();
   };
   return (
@@ -77,7 +84,7 @@ function Note({ text, actions }) {
 
 const LAYOUTS = {
   planner: ({ isVisible, props: { cheer, note } }) => (
-    <View role="status" className="w-full max-w-column gap-2 px-4">
+    <View role="status" className="w-full max-w-column gap-2 px-4" onLayout={measure}>
       {isVisible && cheer && <Cheer {...cheer} />}
       {isVisible && note && <Note {...note} />}
     </View>
