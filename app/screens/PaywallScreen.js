@@ -20,8 +20,8 @@ import { t } from '../utils/i18n';
 
 function Pitch({ topic }) {
   return (
-    <Gradient name="sunset" className="flex-row items-center gap-3 rounded-card p-4">
-      <View className="flex-1 gap-1">
+    <Gradient name="sunset" className="flex-row flex-wrap items-center gap-3 rounded-card p-4">
+      <View className="shrink grow basis-[9rem] gap-1">
         <Text role="heading" aria-level={2} variant="heading" tone="on-accent">
           {t(`billing.${topic}.title`, LIMIT_FIGURES)}
         </Text>

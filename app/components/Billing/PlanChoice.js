@@ -14,7 +14,7 @@ export function PlanChoice({ plans, chosen, onChoose }) {
             key={id}
             role="radio"
             aria-checked={selected}
-            className={`grow basis-28 rounded-row border-2 p-3 ${selected ? 'border-accent-ink bg-soft' : 'border-line bg-card'}`}
+            className={`grow rounded-row border-2 p-3 ${selected ? 'border-accent-ink bg-soft' : 'border-line bg-card'}`}
             onPress={() => onChoose(id)}>
             <View className="flex-row items-center justify-between gap-2">
               <Text variant="label" tone="quiet">
