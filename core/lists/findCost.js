@@ -28,7 +28,10 @@ function quantityFor(price, text) {
   const measures = [...rest.matchAll(MEASURE)];
   const measure = measures.find(([, , unit]) => unitOf(unit) === price.per);
   if (measure) return measure[1];
-  return price.per === 'each' ? COUNT.exec(rest)?.slice(1).find(Boolean) : undefined;
+  if (price.per !== 'each') return undefined;
+  return (
+    COUNT.exec(rest)?.slice(1).find(Boolean) ?? (measures.length === 1 ? measures[0][1] : undefined)
+  );
 }
 
 function valueOf(price, text, options) {

@@ -32,7 +32,7 @@ const NUMBERED = String.raw`size|sz|größe|taille|no|nr|number|qty|quantity|cou
 
 const HEDGE = /(?:[~≈]|\b(?:about|around|approx\.?|roughly|est\.?|ca\.)) ?$/i;
 const FORMER = /\b(?:was|originally|normally|usually|retail|rrp|msrp|instead of|worth|from) $/i;
-const SURCHARGE = /^ (?:for |in )?(?:shipping|postage|delivery|s&h|tax|versand)\b/i;
+const SURCHARGE = /^ (?:for |in )?(?:shipping|postage|delivery|s&h|p&p|tax|versand)\b/i;
 const MINUS = /(?:^|[\s:(=])-$/;
 const QUANTITY_BEFORE = RegExp(
   `(?<![\\d.,/${LETTER}])(${QUANTITY})(?: ?(?:${UNIT})\\.?)? ?(?:[x×*@à]|\\bat) ?$`,

@@ -16,7 +16,9 @@ const WORK_TYPES = [
   ['prop', PROP],
   ['craft', CRAFTING],
 ];
-const WORK_VERB = /^(?:sew|hem|style|make|build|craft|carve|sculpt|assemble|practi[sc]e|test)\b/i;
+// "Sew-on snaps" and "Make-up" are things, not work.
+const WORK_VERB =
+  /^(?:sew|style|make|build|carve|sculpt|assemble|practi[sc]e)\b(?![- ](?:on|up)\b)/i;
 
 /** A priced line is something to buy, unless it opens with work to do. */
 export function guessType(title, hasCost) {

@@ -6,14 +6,17 @@ const TOTAL_LEADS = 'grand|final|running|estimated|est\\.?|approx\\.?|my|the|in|
 const TOTAL_TAILS =
   'costs?|price|spent|spend|paid|so far|amount|estimated?|actual|overall|general|with tax|incl\\S* .*|(?:for|of) .*|\\(.*\\)';
 const TOTAL = RegExp(
-  `^(?:(?:${TOTAL_LEADS}) )*(?:${TOTAL_WORDS})(?: (?:${TOTAL_TAILS}))*$|^(?:\\S+ ){1,3}(?:sub)?total(?: cost)?$|^(?:final cost|spent|spent so far)$`,
+  `^(?:(?:${TOTAL_LEADS}) )*(?:${TOTAL_WORDS})(?: (?:${TOTAL_TAILS}))*$|^(?:final cost|spent|spent so far)$`,
   'i'
 );
+const NAMED_TOTAL = /^((?:[^\s\d,]+ ){1,3})(?:sub)?total(?: cost)?$/i;
 const BUDGET = /^(?:(?:total|my|max|max\.|overall) )?budget$/i;
 const OTHER_FIGURE =
   /^(?:remaining(?: budget)?|(?:budget |still )?(?:left(?: over)?|remaining)(?: to (?:spend|buy|pay))?|balance|difference|(?:over|under) budget|average|(?:total )?(?:time|hours)(?: (?:spent|taken|worked))?)$/i;
 const REMARK =
   /^(?:(?:deadline|character|series|convention|event|edit|tl;?dr|notes?|source): ?\S|page \d+(?: of \d+)?$|(?:generated|exported|printed|last updated)(?::| on| by| at| from| \d))/i;
+
+const COLUMN_NAMES = /^(?:item|task|name|material)(?:$|[ \-–:|/]{1,5}(?:cost|price)$)/i;
 
 const labelOf = (text) => withoutEmphasis(text).replace(/[\s:：.!]+$/, '');
 
@@ -23,13 +26,17 @@ export function kindOfLabel(text) {
   const label = labelOf(text);
   if (BUDGET.test(label)) return 'budget';
   if (OTHER_FIGURE.test(label)) return 'aside';
-  return TOTAL.test(label) ? 'total' : null;
+  return TOTAL.test(label) || NAMED_TOTAL.test(label) ? 'total' : null;
 }
+
+/** "Wig total" → "Wig". Null for "Grand total" and the like, which name nothing. */
+export const nameOfTotal = (text) =>
+  TOTAL.test(text) ? null : (NAMED_TOTAL.exec(text)?.[1].trim() ?? null);
 
 /** "Time: 40 hours" and "Edit: typo" speak about the plan too. */
 export function isRemark(text) {
   const [lead, rest] = text.slice(0, 200).split(/:| - /);
-  return REMARK.test(text) || Boolean(rest?.trim() && kindOfLabel(lead));
+  return COLUMN_NAMES.test(text) || REMARK.test(text) || Boolean(rest?.trim() && kindOfLabel(lead));
 }
 
 const DECORATED = /^(?:#{1,6} |={2,}|-{2,} ?(?=\p{L})|[【<]|\[(?![ xX✓✔]?\])(?=[^\]]*\]$))/u;

@@ -1,5 +1,12 @@
 import { toMils } from '../money/mils.js';
-import { isMarkedHeading, isRemark, isShouted, kindOfLabel, namesAPlan } from './lineKinds.js';
+import {
+  isMarkedHeading,
+  isRemark,
+  isShouted,
+  kindOfLabel,
+  nameOfTotal,
+  namesAPlan,
+} from './lineKinds.js';
 
 // What a line is, judged by its own words and by the lines around it.
 
@@ -40,12 +47,15 @@ function isHeading(entries, index, style) {
   const [entry, next] = [entries[index], entries[index + 1]];
   if (entry.isPriced) return isPricedHeading(entry, childrenOf(entries, index));
   if (entry.isMarked || /[:：]$/.test(entry.text)) return !entry.hasBox;
-  if (!isTaskLike(next) || hasOwnFacts(entry)) return false;
+  if (!next || hasOwnFacts(entry)) return false;
+  if (index === 0 && !entry.isItem && (namesAPlan(entry.text) || next.label === 'budget'))
+    return true;
+  if (next.label) return false;
   if (next.indent > entry.indent) return true;
   if (entry.isItem) return false;
   if (next.isItem) return entry.opensBlock || !style.mixesBullets;
   if (isShouted(entry.text) && !isShouted(next.task.title)) return true;
-  if (index === 0 && (namesAPlan(entry.text) || (next.opensBlock && style.priced))) return true;
+  if (index === 0 && next.opensBlock && style.priced) return true;
   if (entry.opensBlock && next.opensBlock) return next.isPriced && style.hasBlocks;
   return style.titledBlocks && entry.opensBlock && !next.opensBlock;
 }
@@ -68,6 +78,23 @@ function labelOf({ task, text, isPriced, hasBox }) {
   return isRemark(text) ? 'aside' : null;
 }
 
+/** "Paint total: $20" sums up only if it has a section or fits the lines above. Else it is a cost. */
+function keepLoneTotals(entries) {
+  let [heading, sum, all] = ['', 0, 0];
+  for (const entry of entries) {
+    const name = entry.kind === 'total' && nameOfTotal(entry.task.title);
+    const isOfSection = name && sum > 0 && heading.toLowerCase().includes(name.toLowerCase());
+    if (name && !isOfSection && ![sum, all].includes(toMils(entry.task.cost))) {
+      entry.kind = 'task';
+      entry.task.title = name;
+    }
+    if (entry.kind === 'task')
+      [sum, all] = [sum, all].map((mils) => mils + toMils(entry.task.cost));
+    if (entry.kind === 'heading') [heading, sum] = [entry.text, 0];
+    if (entry.kind === 'total') sum = 0;
+  }
+}
+
 /** Sets `kind` on each entry. */
 export function markKinds(entries) {
   for (const entry of entries) {
@@ -82,4 +109,5 @@ export function markKinds(entries) {
       entry.kind === 'heading' && !entry.isMarked && (entry.isPriced || entry.isItem);
     entry.reach = (isByShape && childrenOf(entries, index).length) || Infinity;
   });
+  keepLoneTotals(entries);
 }

@@ -54,7 +54,7 @@ function toRows(entries, options) {
 function opensWithTitle([first, ...rest]) {
   if (first?.kind !== 'heading' || statusOfWords(headingText(first.text))) return false;
   const next = rest.find((entry) => entry.kind === 'heading' || entry.kind === 'task');
-  if (namesAPlan(first.text) || next?.kind === 'heading') return true;
+  if (namesAPlan(first.text) || next?.kind === 'heading' || rest[0]?.kind === 'budget') return true;
   return Boolean(next?.opensBlock) && !rest.some((entry) => entry.kind === 'heading');
 }
 

@@ -18,7 +18,7 @@ const REMARKS = [
 ];
 const FREE = remark('free');
 const OWNED = remark(
-  'already (?:owned?|had|have)(?: (?:it|them|these|this|one))?|owned|(?:from )?(?:my )?stash|had it|on hand|gift(?:ed)?|borrowed'
+  'already (?:owned?|had|have)(?: (?:it|them|these|this|one))?|owned|(?:from )?(?:my )?stash|had (?:it|them)|on hand|gift(?:ed)?|borrowed'
 );
 
 function cutOut(text, spans) {
@@ -26,20 +26,27 @@ function cutOut(text, spans) {
   return [...spans].reverse().reduce(cut, text);
 }
 
-function tidy(text) {
-  const parts = text
-    .replace(RegExp(`[(\\[][\\s${CUT}=]*[)\\]]`, 'g'), CUT)
-    .replace(
-      RegExp(`(?:->|→) ?(?=${CUT})|\\b(?:(?:\\d+ )?for|at|costs?|price|total):? ?(?=${CUT})`, 'gi'),
-      ''
-    )
-    .replace(RegExp(`(?<=${CUT}) ?(?:total\\b|for |[.!]$)`, 'gi'), '')
-    .split(CUT);
-  return parts
+// Words and signs that only lead to a price or follow one: "for $5", "$5+", "$5 total".
+const LEAD_IN = RegExp(
+  `(?:->|→|<|\\b(?:(?:\\d+ )?for|at|(?<!total )costs?|price|(?<=[,(] ?)total):?) ?(?=${CUT})`,
+  'gi'
+);
+const TRAIL_OFF = RegExp(`(?<=${CUT})(?:\\+| ?(?:total\\b|for |[.!]$))`, 'gi');
+const BRACKETS_WITH_CUT = RegExp(`[(\\[]([^()[\\]]*${CUT}[^()[\\]]*)[)\\]]`, 'g');
+
+const joinParts = (text) =>
+  text
+    .split(CUT)
     .map((part) => part.replace(/\s+/g, ' ').replace(EDGES, ''))
     .filter(Boolean)
     .reduce((title, part) => `${title}${/^[()]/.test(part) ? ' ' : ', '}${part}`, '')
     .replace(/^,? /, '');
+
+/** The name that is left when the prices have been cut out of a line. */
+function tidy(text) {
+  const bare = text.replace(LEAD_IN, '').replace(TRAIL_OFF, '');
+  const rebracket = (_, inside) => (joinParts(inside) ? `(${joinParts(inside)})` : CUT);
+  return joinParts(bare.replace(BRACKETS_WITH_CUT, rebracket));
 }
 
 /** How a cost was worked out, "3 yd x $5", is worth having in the shop. */

@@ -13,7 +13,7 @@ const MARKDOWN_RULE = /^:?-+:?$/;
 function cleanCells(data, delimiter) {
   const cells = data.map((cell) => withoutFormulaGuard(cell.trim()));
   while (cells.at(-1) === '') cells.pop();
-  if (/^```\w*$/.test(cells[0])) return [];
+  if (cells.length === 1 && /^```\w*$/.test(cells[0])) return [];
   if (delimiter !== '|') return cells;
   const isRule = cells.some(Boolean) && cells.every((cell) => !cell || MARKDOWN_RULE.test(cell));
   return isRule && cells.length > 1
@@ -46,12 +46,12 @@ function parse(text, delimiter, { limit, quoteChar = '"' }) {
 
 function headingScore({ cells }) {
   const filled = cells.slice(0, MAX_COLUMNS).filter(Boolean);
-  if (filled.length < 2 || filled.some((cell) => cell.length > 80 || looksLikeAmount(cell)))
-    return 0;
+  if (filled.length < 2) return 0;
   const fields = new Set(filled.map((cell) => readHeading(cell).field).filter(Boolean));
-  return fields.size >= 2 || fields.has('title') || fields.has('cost') || fields.has('price')
-    ? fields.size
-    : 0;
+  const [hasName, hasCost] = [fields.has('title'), fields.has('cost') || fields.has('price')];
+  // A figure among the headings is data, or else a summary beside a table that is beyond doubt.
+  if (filled.some(looksLikeAmount)) return hasName && hasCost ? fields.size : 0;
+  return fields.size >= 2 || hasName || hasCost ? fields.size : 0;
 }
 
 function findHeader(records) {

@@ -79,7 +79,8 @@ function readStamps({ reminder, completedAt }, task, problems) {
 export function readRow(cells, byField, sheet) {
   const { columns, width, marks, statuses, options } = sheet;
   const named = sheet.isMarkdown && byField.title ? stripMarkup(byField.title) : null;
-  const title = named?.text ?? byField.title ?? '';
+  const cell = named?.text ?? byField.title ?? '';
+  const title = sheet.headingsText ? cell : cell.replace(/:$/, '');
   const cost = readRowCost(byField, marks, options);
   const due = readDay(byField.dueDate ?? '', options);
   const { status, unknown } = readStatus(byField, statuses);

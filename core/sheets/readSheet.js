@@ -7,6 +7,7 @@ import {
 } from '../lists/lineKinds.js';
 import { dayOrderOf } from '../lists/readDay.js';
 import { BLANK_TASK, textProblems } from '../lists/rows.js';
+import { statusOfWords, typeOfWords } from '../lists/taskWords.js';
 import { toMils } from '../money/mils.js';
 import { readAmount } from '../money/readAmount.js';
 import { mapColumns } from './columns.js';
@@ -38,7 +39,7 @@ function readingOptions({ headings, delimiter }, columns, fields, options) {
 function kindOf(cells, byField, sheet) {
   const [first, ...others] = filled(cells);
   if (filled(cells).join() === sheet.headingsText) return 'aside';
-  if (byField.type || byField.status || byField.dueDate) {
+  if (typeOfWords(byField.type ?? '') || statusOfWords(byField.status ?? '')) {
     // A label may sit in any column, but a task that is called "Total" has a type or a status.
     const label = !byField.title && filled(cells).map(kindOfLabel).find(Boolean);
     return label || 'task';
