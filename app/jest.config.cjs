@@ -5,6 +5,7 @@ const UNTRANSLATED = [
   '@react-navigation',
   '@shopify',
   'nativewind',
+  'country-to-currency',
   'nanoid',
   'uuid',
 ];
