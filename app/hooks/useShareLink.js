@@ -12,12 +12,10 @@ const PATH = '/me/share-link';
 const sayCopied = () => showToast(t('profile.code.copied'));
 const sayFailed = () => showToast(t('profile.code.failed'));
 
-// Read when used, because sharing can carry on straight after a sign-in.
-const currentLink = () => useSession.getState().user.shareUrl;
-
 /** What can be done with the user's own profile link. */
 export function useShareLink() {
   const { navigate } = useNavigation();
+  const link = useSession((session) => session.user?.shareUrl);
   const change = useMutation({
     mutationFn: (verb) => api[verb](PATH),
     onSuccess(user) {
@@ -40,16 +38,13 @@ export function useShareLink() {
   };
 
   function share() {
-    if (!currentLink()) return navigate('MyCode');
-    return shareText(currentLink()).then(
-      (outcome) => outcome === 'copied' && sayCopied(),
-      sayFailed
-    );
+    if (!link) return navigate('MyCode');
+    return shareText(link).then((outcome) => outcome === 'copied' && sayCopied(), sayFailed);
   }
 
   return {
     share,
-    copy: () => copyText(currentLink()).then(sayCopied, sayFailed),
+    copy: () => copyText(link).then(sayCopied, sayFailed),
     manage: () =>
       showMenu(t('profile.link.menu'), [
         ending('reset', 'refresh-cw', 'post'),

@@ -5,21 +5,13 @@ import {
   usernameCheckSchema,
   usernameSchema,
 } from '../../core/profiles/schemas.js';
+import { perUser } from '../http/perUser.js';
 import { presentUser } from '../me/users.js';
 import { associationRoutes } from './associationRoutes.js';
 import { changeProfile, setShareSlug } from './changeProfile.js';
 import { linkRoutes } from './linkRoutes.js';
 import { isUsernameFree } from './queries.js';
 import { newShareSlug } from './slugs.js';
-
-const perUser = (max) => ({
-  rateLimit: {
-    max,
-    timeWindow: '1 minute',
-    hook: 'preHandler',
-    keyGenerator: ({ user }) => user.id,
-  },
-});
 
 export default async function profileRoutes(app) {
   await app.register(linkRoutes).register(associationRoutes);

@@ -24,10 +24,10 @@ export function BrightCode({ user, onClose }) {
         aria-label={t('profile.code.closeFullScreen')}
         className="flex-1 items-center justify-center bg-paper"
         onPress={onClose}>
-        <Text variant="display" numberOfLines={2} {...TEXT}>
+        <Text variant="title" numberOfLines={2} {...TEXT}>
           {user.displayName}
         </Text>
-        <Text variant="heading" {...TEXT}>
+        <Text variant="name" {...TEXT}>
           {t('profile.username', { username: user.username })}
         </Text>
         <LinkCode link={user.shareUrl} size={Math.min(width, height * 0.6)} />

@@ -31,7 +31,7 @@ export function BusinessCard({ user }) {
         <Avatar person={user} size={52} />
         <Line
           variant={user.displayName.length > 16 ? 'strong' : 'name'}
-          numberOfLines={2}
+          numberOfLines={3}
           className="mt-2">
           {user.displayName}
         </Line>

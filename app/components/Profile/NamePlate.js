@@ -2,15 +2,17 @@ import { t } from '../../utils/i18n';
 import { Avatar } from '../People/Avatar';
 import { Text } from '../ui/Text';
 
+const LONG_NAME = 20;
+
 /** Avatar, name and username, centred, for a stitched card. */
-export function NamePlate({ person, avatarSize, variant = 'title', ...text }) {
+export function NamePlate({ person, avatarSize, ...text }) {
   return (
     <>
       <Avatar person={person} size={avatarSize} rim={avatarSize > 80 ? 4 : 3} />
       <Text
         role="heading"
         aria-level={2}
-        variant={variant}
+        variant={person.displayName.length > LONG_NAME ? 'name' : 'title'}
         tone="on-accent"
         className="mt-2 max-w-full text-center"
         {...text}>

@@ -11,10 +11,8 @@ import { Text } from '../ui/Text';
 import { ProfileView } from './ProfileView';
 import { StitchedCard } from './StitchedCard';
 
-function SharingButtons() {
+function SharingButtons({ onShare }) {
   const { navigate } = useNavigation();
-  const withAccount = useAccountGate();
-  const link = useShareLink();
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
@@ -28,7 +26,7 @@ function SharingButtons() {
         icon="share-2"
         title={t('profile.code.share')}
         className="grow"
-        onPress={() => withAccount(link.share)}
+        onPress={onShare}
       />
     </View>
   );
@@ -36,18 +34,20 @@ function SharingButtons() {
 
 export function OwnProfile({ user }) {
   const { navigate } = useNavigation();
+  const link = useShareLink();
   const showcase = useShowcase(user.showcaseProjectIds);
   const isBare = !user.avatarKey && user.socials.length === 0;
   const finish = { title: t('profile.finish.action'), onPress: () => navigate('ProfileEdit') };
   return (
     <ProfileView profile={{ ...user, showcase }}>
-      <SharingButtons />
+      <SharingButtons onShare={link.share} />
       {isBare && <Notice icon="tag" text={t('profile.finish.text')} action={finish} />}
     </ProfileView>
   );
 }
 
 export function GuestProfile() {
+  const { navigate } = useNavigation();
   const withAccount = useAccountGate();
   return (
     <View className="gap-3">
@@ -68,7 +68,7 @@ export function GuestProfile() {
           onPress={() => withAccount()}
         />
       </StitchedCard>
-      <SharingButtons />
+      <SharingButtons onShare={() => withAccount(() => navigate('MyCode'))} />
     </View>
   );
 }

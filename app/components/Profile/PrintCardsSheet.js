@@ -6,7 +6,6 @@ import { printPage } from '../../device/print';
 import { useArtworkExport } from '../../hooks/useArtworkExport';
 import { t } from '../../utils/i18n';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
 import { PillTabs } from '../ui/PillTabs';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -20,7 +19,7 @@ export function PrintCardsSheet({ user, onClose }) {
   const [chosen, choose] = useState(() => usualPaper(getLocales()[0].regionCode));
   const paper = PAPERS[chosen];
   const artwork = useRef(null);
-  const printing = useArtworkExport(artwork, (bytes) =>
+  const printing = useArtworkExport(artwork, onClose, (bytes) =>
     printPage(cardSheetHtml(fromByteArray(bytes), paper), paper)
   );
   const tabs = Object.keys(PAPERS).map((value) => ({ value, title: t(`profile.card.${value}`) }));
@@ -44,7 +43,6 @@ export function PrintCardsSheet({ user, onClose }) {
       <Text variant="small" tone="quiet" className="text-center">
         {t('profile.card.printHint')}
       </Text>
-      {printing.isError && <Notice tone="danger" text={t('profile.code.failed')} />}
     </Sheet>
   );
 }

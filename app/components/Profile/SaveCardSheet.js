@@ -5,7 +5,6 @@ import { shareFile } from '../../device/share';
 import { useArtworkExport } from '../../hooks/useArtworkExport';
 import { t } from '../../utils/i18n';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
 import { PillTabs } from '../ui/PillTabs';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -26,7 +25,7 @@ function Poster({ user, format }) {
       <NamePlate
         person={user}
         avatarSize={60}
-        variant={user.displayName.length > 20 ? 'name' : 'title'}
+
         numberOfLines={2}
         allowFontScaling={false}
       />
@@ -43,7 +42,7 @@ function Poster({ user, format }) {
 export function SaveCardSheet({ user, onClose }) {
   const [chosen, choose] = useState('lockScreen');
   const artwork = useRef(null);
-  const saving = useArtworkExport(artwork, (bytes) =>
+  const saving = useArtworkExport(artwork, onClose, (bytes) =>
     shareFile({ name: `${user.username}-card.png`, bytes, mimeType: 'image/png' })
   );
   const format = FORMATS[chosen];
@@ -65,7 +64,6 @@ export function SaveCardSheet({ user, onClose }) {
       <Text variant="small" tone="quiet" className="text-center">
         {t(`profile.card.${chosen}Hint`)}
       </Text>
-      {saving.isError && <Notice tone="danger" text={t('profile.code.failed')} />}
     </Sheet>
   );
 }

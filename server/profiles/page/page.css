@@ -79,6 +79,7 @@ h2 {
   background: var(--sunset-wash);
   color: var(--on-accent);
   text-align: center;
+  text-wrap: balance;
 }
 .avatar,
 .cover {
