@@ -39,3 +39,9 @@ export async function startServerProcess(env) {
 /** The most memory that a process has held, in MB. Linux only. */
 export const peakMemoryOf = ({ pid }) =>
   (Number(/VmHWM:\s*(\d+)/.exec(readFileSync(`/proc/${pid}/status`))[1]) * 1024) / 1e6;
+
+/** The processor time that a process has used, in milliseconds. Linux only. */
+export function processorTimeOf({ pid }) {
+  const [userTicks, systemTicks] = readFileSync(`/proc/${pid}/stat`, 'utf8').split(' ').slice(13);
+  return (Number(userTicks) + Number(systemTicks)) * 10;
+}
