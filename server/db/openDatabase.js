@@ -1,9 +1,13 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { Kysely, PostgresAdapter, PostgresDialect, SqliteDialect } from 'kysely';
+import { LruMap } from 'toad-cache';
 import { OperatorError } from '../OperatorError.js';
 
 export const SQLITE_FILE = 'planner.sqlite';
+
+const STATEMENTS_KEPT = 500;
+const LONGEST_STATEMENT_KEPT = 2000;
 
 export const usesPostgres = ({ databaseUrl }) => Boolean(databaseUrl) && databaseUrl !== ':memory:';
 
@@ -17,6 +21,17 @@ export const postgresOptions = ({ databaseUrl }) => ({
   keepAliveInitialDelayMillis: 30_000,
 });
 
+/** Kysely prepares each statement anew, which costs about as much as running a short one. */
+function reuseStatements(database) {
+  const statements = new LruMap(STATEMENTS_KEPT);
+  const prepare = database.prepare.bind(database);
+  database.prepare = (text) => {
+    const statement = statements.get(text) ?? prepare(text);
+    if (text.length <= LONGEST_STATEMENT_KEPT) statements.set(text, statement);
+    return statement;
+  };
+}
+
 async function sqliteDialect({ databaseUrl, dataDir }) {
   const { default: SQLite } = await import('better-sqlite3');
   if (!databaseUrl) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -24,6 +39,7 @@ async function sqliteDialect({ databaseUrl, dataDir }) {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  reuseStatements(database);
   return new SqliteDialect({ database });
 }
 
