@@ -167,3 +167,24 @@ test('images kept for undo cannot outgrow a second quota', async (t) => {
   await upload(owner);
   assert.deepEqual([await sees(owner, keys[0]), await sees(owner, keys[1])], [false, true]);
 });
+
+test("two members' uploads, attachments and removals at once leave both quotas exact", async (t) => {
+  const { owner, other, project, setAccess } = await setUp(t);
+  await setAccess(grantAccess);
+  async function attachAndMaybeRemove(uploader, keep) {
+    const key = randomUUID();
+    const task = taskEdit(project, { imageKeys: [key] });
+    const [{ bytes }] = await Promise.all([upload(uploader, key), pushEdits(uploader, task)]);
+    if (keep) return bytes;
+    await pushEdits(uploader === owner ? other : owner, changed(task, { imageKeys: [] }));
+    return 0;
+  }
+  async function keptBy(uploader) {
+    const turns = Array.from({ length: 12 }, (_, turn) =>
+      attachAndMaybeRemove(uploader, turn % 3 === 0)
+    );
+    return (await Promise.all(turns)).reduce((sum, bytes) => sum + bytes);
+  }
+  const kept = await Promise.all([owner, other].map(keptBy));
+  assert.deepEqual([await usedBy(owner), await usedBy(other)], kept);
+});
