@@ -77,9 +77,7 @@ test('acceptance 9: A scans B’s code, B accepts, and A’s next done task is i
   await button(a, 'Share to feed').click();
   await expect(shown(b, 'Is working on Moon Archer: 1 of 2 done')).toBeVisible();
 
-  await button(b, /Comment$/)
-    .first()
-    .click();
+  await button(b.getByRole('article').filter({ hasText: '1 of 2 done' }), /Comment$/).click();
   const field = b.getByRole('textbox', { name: 'Write a comment' });
   await field.fill('That <b>curve</b> is perfect');
   await goOffline(b);

@@ -2,6 +2,7 @@ import { AccountNeeded } from '../components/Account/AccountNeeded';
 import { PersonActions } from '../components/People/PersonActions';
 import { PersonMenuButton } from '../components/People/PersonMenuButton';
 import { MetNote } from '../components/People/MetNote';
+import { PersonRow } from '../components/People/PersonRow';
 import { TieControl } from '../components/People/TieControl';
 import { ProfileView } from '../components/Profile/ProfileView';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -14,7 +15,13 @@ import { continueAsGuest, useSession } from '../store/session';
 import { t } from '../utils/i18n';
 
 function Gone({ query, profile, standing, met }) {
-  if (standing === 'blocked') return <TieControl person={profile} />;
+  if (standing === 'blocked') {
+    return (
+      <PersonRow person={profile}>
+        <TieControl person={profile} />
+      </PersonRow>
+    );
+  }
   return (
     <EmptyState title={t('people.goneTitle')} text={query.error.message}>
       {Boolean(met?.note) && <MetNote met={met} />}

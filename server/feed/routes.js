@@ -7,7 +7,7 @@ import {
   newCommentSchema,
 } from '../../core/feed/schemas.js';
 import { id } from '../../core/records/fields.js';
-import { perUser } from '../friends/limits.js';
+import { perUser } from '../http/perUser.js';
 import { shareProject } from './activity.js';
 import { addComment, deleteComment } from './comments.js';
 import { pageQuery } from './paging.js';

@@ -10,9 +10,9 @@ import {
 } from '../../core/friends/schemas.js';
 import { publicProfileSchema } from '../../core/profiles/schemas.js';
 import { id } from '../../core/records/fields.js';
+import { perUser } from '../http/perUser.js';
 import { withChangeLog } from '../sync/changeLog.js';
 import { block, closeRequest, removeFriend, requestFriendship, unblock } from './friendships.js';
-import { perUser } from './limits.js';
 import { findByUsernameStart, profileFor } from './people.js';
 import { circleOf } from './queries.js';
 

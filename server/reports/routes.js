@@ -1,5 +1,5 @@
 import { reportSchema } from '../../core/friends/reports.js';
-import { perUser } from '../friends/limits.js';
+import { perUser } from '../http/perUser.js';
 import { fileReport } from './queries.js';
 
 export default async function reportRoutes(app) {

@@ -30,7 +30,7 @@ function Emblem({ kind, percent }) {
 export function ActivityCard({ activity, children }) {
   const { actor, kind, percent, text, createdAt } = activity;
   return (
-    <Card className="mb-3 gap-2.5">
+    <Card role="article" className="mb-3 gap-2.5">
       <View className="flex-row items-center gap-2">
         <Tap className="flex-1 flex-row items-center gap-3" onPress={() => openPerson(actor)}>
           <PersonName person={actor} size={44} detail={moment(createdAt)} />
