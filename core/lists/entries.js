@@ -19,7 +19,7 @@ const MAX_SPLIT_LENGTH = 4000;
 function filledLines(text) {
   const lines = [];
   let opensBlock = true;
-  for (const [index, raw] of text.split('\n').entries()) {
+  for (const [index, raw] of text.split(/[\n\u2028]/).entries()) {
     const source = raw.trim();
     const isBlank = !source || (source.length < 200 && isRule(source));
     if (!opensBlock && /^={3,}$/.test(source)) lines.at(-1).underlined = true;

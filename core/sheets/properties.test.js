@@ -143,7 +143,7 @@ const words = (max) =>
     .oneof(
       listLike(5),
       fc.string({ unit: 'grapheme' }),
-      fc.constantFrom('=SUM(A1)', "'+1", 'n/a', '```')
+      fc.constantFrom('=SUM(A1)', "'+1", 'n/a', '```', 'a\u2028b')
     )
     .map((text) => text.slice(0, max).toWellFormed().trim());
 const aTask = (currency) =>

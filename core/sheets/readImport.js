@@ -25,7 +25,7 @@ export function readImport(whole, options) {
   if (WORKBOOK.test(whole)) return refusal('workbook');
   if (BINARY.test(whole)) return refusal('not_text');
 
-  const text = whole.replace(/\r{1,2}\n|[\r\u2028]/g, '\n').replace(/[\ufeff\u200b\x1a]/g, '');
+  const text = whole.replace(/\r{1,2}\n|\r/g, '\n').replace(/[\ufeff\u200b\x1a]/g, '');
   const reading = readText(text, options);
   if (reading.code) return reading;
   if (reading.rows.length === 0) return refusal('empty');
