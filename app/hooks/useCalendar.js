@@ -2,6 +2,8 @@ import { getCalendars } from 'expo-localization';
 import { useMemo, useState } from 'react';
 import { agendaFor, firstDayOf, monthOf, shiftMonth, weeksOf } from '../../core/calendar';
 import { sorted, TASK_ORDERS } from '../../core/planning/order';
+import { stash } from '../store/stash';
+import { useSettled } from './useSettled';
 import { useStash } from './useStash';
 import { useToday } from './useToday';
 
@@ -17,9 +19,9 @@ export function useCalendar() {
   const day = chosenDay ?? today;
   const month = monthOf(day);
 
-  const projects = useStash((stash) => stash.list('project'));
-  const tasks = useStash((stash) => stash.list('task'));
-  const eventPlans = useStash((stash) => stash.list('eventPlan'));
+  const projects = useStash(() => stash.list('project'));
+  const tasks = useSettled(() => stash.list('task'));
+  const eventPlans = useStash(() => stash.list('eventPlan'));
   const weeks = useMemo(() => weeksOf(month, weekStartsOn), [month]);
   const agenda = useMemo(
     () => agendaFor(weeks.flat(), { projects, tasks, eventPlans }),
