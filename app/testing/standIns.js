@@ -19,7 +19,8 @@ jest.mock('expo-constants', () => {
     scheme: 'cosplayplanner',
     extra: { serverUrl: process.env.TEST_SERVER_URL },
   };
-  return { ...constants, __esModule: true, default: { ...constants.default, expoConfig } };
+  const storeBuild = { expoConfig, executionEnvironment: 'bare' };
+  return { ...constants, __esModule: true, default: { ...constants.default, ...storeBuild } };
 });
 
 jest.mock('expo-crypto', () => {
