@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createStash } from '../data/stash/createStash';
 import { storage } from '../device/storage';
 import { stash } from '../store/stash';
@@ -46,8 +47,8 @@ test('a guest plans a costume, and it is all in storage for the next launch', as
   await user.press(await button('Ordered'));
   expect(await screen.findByText('$10 over budget')).toBeOnTheScreen();
 
-  const cape = screen.UNSAFE_getAllByProps({ testID: `swipe-${taskNamed('Sew the cape').id}` });
-  act(() => cape.find(({ props }) => props.onSwipeableWillOpen).props.onSwipeableWillOpen());
+  const cape = getByGestureTestId(`swipe-${taskNamed('Sew the cape').id}`);
+  act(() => fireGestureHandler(cape, [{ translationX: -20 }, { translationX: -100 }]));
   expect(await button('Status of Sew the cape: In Progress')).toBeOnTheScreen();
 
   await user.press(await button(/^Contacts/));
