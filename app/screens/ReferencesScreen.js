@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { PickerProblem } from '../components/Reference/PickerProblem';
 import { ReferenceGrid } from '../components/Reference/ReferenceGrid';
@@ -41,6 +41,12 @@ export function ReferencesScreen({ route, navigation }) {
   const picker = useReferencePicker({ projectId: project?.id, category });
   const add = { title: t('references.add'), icon: 'camera', onPress: picker.choose };
 
+  const grid = useRef(null);
+  function openTab(next) {
+    setTab(next);
+    grid.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
   const header = (
     <Header title={t('references.title')} subtitle={project?.character}>
       {project && (
@@ -60,7 +66,7 @@ export function ReferencesScreen({ route, navigation }) {
           <PillTabs
             tabs={[{ value: ALL, title: t('references.all') }, ...categoryChoices()]}
             value={tab}
-            onChange={setTab}
+            onChange={openTab}
           />
         </ScrollView>
         <StorageMeter />
@@ -68,7 +74,7 @@ export function ReferencesScreen({ route, navigation }) {
         <PickerProblem picker={picker} />
       </View>
       <ReferenceGrid
-        key={tab}
+        ref={grid}
         references={shown}
         tagged={!category}
         readOnly={readOnly}

@@ -12,11 +12,12 @@ const monthNames = dayFormat({ month: 'long', year: 'numeric' });
 const weekdayNames = dayFormat({ weekday: 'short' });
 
 export function MonthGrid({ month, weeks, agenda, day: selectedDay, today, selectDay, turnMonth }) {
-  function drawCell(day) {
+  // Keyed by position, so that turning the month redraws the cells instead of making new ones.
+  function drawCell(day, column) {
     const { tasks, deadlines, events } = agenda.get(day);
     return (
       <DayCell
-        key={day}
+        key={column}
         day={day}
         inMonth={monthOf(day) === month}
         isToday={day === today}
@@ -68,8 +69,8 @@ export function MonthGrid({ month, weeks, agenda, day: selectedDay, today, selec
             </Text>
           ))}
         </View>
-        {weeks.map((week) => (
-          <View key={week[0]} className="flex-row">
+        {weeks.map((week, row) => (
+          <View key={row} className="flex-row">
             {week.map(drawCell)}
           </View>
         ))}
