@@ -87,8 +87,7 @@ function doubtBareNumber(entry) {
 }
 
 /** In a list written "Wig 25", "Boots 40", most lines end in a number and none has a currency. */
-function readAll(lines, options) {
-  const entries = lines.flatMap((line) => readEntries(line, options));
+function withBareCosts(entries, lines, options) {
   const numbered = entries.filter(
     ({ text, isPriced }) => !isPriced && /\s\d+$/.test(text.slice(-12))
   );
@@ -107,5 +106,10 @@ function readAll(lines, options) {
 /** The entries of a text, or null when it has too many lines. */
 export function entriesIn(text, options) {
   const lines = filledLines(text);
-  return lines.length > MAX_FILLED_LINES ? null : joinContinuations(readAll(lines, options));
+  if (lines.length > MAX_FILLED_LINES) return null;
+  const entries = [];
+  for (const line of lines) {
+    if (entries.push(...readEntries(line, options)) > MAX_FILLED_LINES) return null;
+  }
+  return joinContinuations(withBareCosts(entries, lines, options));
 }

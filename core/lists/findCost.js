@@ -2,7 +2,7 @@ import { defineMessages } from '../messages.js';
 import { toMils } from '../money/mils.js';
 import { withPlainDigits } from '../money/numbers.js';
 import { readAmount } from '../money/readAmount.js';
-import { QUANTITY, UNIT, findPrices, unitOf } from './findPrices.js';
+import { MAX_PRICES, QUANTITY, UNIT, findPrices, unitOf } from './findPrices.js';
 
 const say = defineMessages('cost', {
   several_amounts: 'There is more than one price here ({{prices}}). Keep the one that it costs.',
@@ -82,6 +82,11 @@ function checkedResult(working, result, text, options) {
   };
 }
 
+function tooMany(sums, text) {
+  const prices = sums.map((sum) => text.slice(...spanOf(sum))).join(', ');
+  return { ...problem('several_amounts', { prices }), spans: [] };
+}
+
 function chooseCost(sums, text, options) {
   const costOf = (sum) => ({ ...sumOf(sum, text, options), spans: [spanOf(sum)] });
   if (sums.length === 1) return costOf(sums[0]);
@@ -98,8 +103,7 @@ function chooseCost(sums, text, options) {
   if (outside.length === 1) return costOf(outside[0]);
   if (/=\s*$/.test(text.slice(0, last[0].start))) return costOf(last);
 
-  const prices = sums.map((sum) => text.slice(...spanOf(sum))).join(', ');
-  return { ...problem('several_amounts', { prices }), spans: [] };
+  return tooMany(sums, text);
 }
 
 /**
@@ -110,6 +114,11 @@ export function findCost(line, options) {
   const text = withPlainDigits(line);
   const prices = findPrices(text, options);
   if (prices.length === 0) return null;
+  if (prices.length > MAX_PRICES)
+    return tooMany(
+      prices.map((price) => [price]),
+      text
+    );
   return {
     ...chooseCost(groupSums(prices, text), text, options),
     isMarked: /[^\d.,' +-]/.test(prices[0].figure),

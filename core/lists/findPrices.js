@@ -67,6 +67,8 @@ function markedPricePattern(currency, decimalMark) {
   return RegExp(forms.join('|'), 'gi');
 }
 
+/** The search stops once a line has more than this many. */
+export const MAX_PRICES = 12;
 const patterns = new Map();
 
 function markedPrices(text, { currency, locale }) {
@@ -75,7 +77,12 @@ function markedPrices(text, { currency, locale }) {
   const pattern = patterns.get(key);
   // `matchAll` would copy this long pattern for every line.
   const matches = [];
-  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  pattern.lastIndex = 0;
+  while (matches.length <= MAX_PRICES) {
+    const match = pattern.exec(text);
+    if (!match) break;
+    matches.push(match);
+  }
   return matches;
 }
 

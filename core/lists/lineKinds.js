@@ -18,7 +18,10 @@ const REMARK =
 
 const COLUMN_NAMES = /^(?:item|task|name|material)(?:$|[ \-–:|/]{1,5}(?:cost|price)$)/i;
 
-const labelOf = (text) => withoutEmphasis(text).replace(/[\s:：.!]+$/, '');
+const labelOf = (text) =>
+  withoutEmphasis(text)
+    .replace(/\s+/g, ' ')
+    .replace(/[\s:：.!]+$/, '');
 
 /** 'total', 'budget' or 'aside' for a row that speaks about the plan instead of being a task. */
 export function kindOfLabel(text) {

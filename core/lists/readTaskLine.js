@@ -7,7 +7,7 @@ import { textProblems } from './rows.js';
 
 const MAX_LINE_LENGTH = 600;
 const CUT = '\u0000';
-const EDGES = /^[\s\-–—:：=,;|@…]+|(?:[\s\-–—:：=,;|@…(]|\.{2,})+$/g;
+const EDGES = /^[\s\-–—:：=,;|@…]+|(?<![\s\-–—:：=,;|@…(])[\s\-–—:：=,;|@…(]+$/g;
 const remark = (words) => RegExp(`(?:[-–—:,(\\[${CUT}] ?)(?:${words})[)\\]!.]*\\s*$`, 'i');
 
 // A closing remark that says where the task stands, and is not part of its name.
@@ -37,7 +37,12 @@ const BRACKETS_WITH_CUT = RegExp(`[(\\[]([^()[\\]]*${CUT}[^()[\\]]*)[)\\]]`, 'g'
 const joinParts = (text) =>
   text
     .split(CUT)
-    .map((part) => part.replace(/\s+/g, ' ').replace(EDGES, ''))
+    .map((part) =>
+      part
+        .replace(/\s+/g, ' ')
+        .replace(/\.{2,}/g, '…')
+        .replace(EDGES, '')
+    )
     .filter(Boolean)
     .reduce((title, part) => `${title}${/^[()]/.test(part) ? ' ' : ', '}${part}`, '')
     .replace(/^,? /, '');

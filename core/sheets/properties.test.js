@@ -128,11 +128,12 @@ test('any bytes give text or a message', () => {
   fc.assert(property, RUNS);
 });
 
-// Patterns that backtrack would take hours on these, which the runner's time limit would show.
+// A pattern that backtracks would never get through these. A row of dots once did that.
 test('long runs of one thing do not hang a reader', () => {
-  for (const fragment of new Set(FRAGMENTS)) {
+  for (const fragment of new Set([...FRAGMENTS, '.', '1.', 'a $1, '])) {
     for (const head of ['', 'Task,Cost,Due\nWig,']) {
-      const reading = readImport(`${head}a${fragment.repeat(100_000)}a`, USUAL);
+      const runs = [80, 20_000].map((count) => `a${fragment.repeat(count)}a`);
+      const reading = readImport(head + runs.join('\n'), USUAL);
       assert.ok(reading.message ?? reading.rows.length);
     }
   }
