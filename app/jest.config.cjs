@@ -6,7 +6,9 @@ const UNTRANSLATED = [
   '@shopify',
   'nativewind',
   'country-to-currency',
+  '@exodus',
   'nanoid',
+  'unzipit',
   'uuid',
 ];
 
