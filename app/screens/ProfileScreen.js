@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { AchievementGrid } from '../components/Achievement/AchievementGrid';
 import { GuestProfile, OwnProfile } from '../components/Profile/OwnProfile';
 import { ProfileMenu } from '../components/Profile/ProfileMenu';
@@ -10,6 +11,8 @@ import { t } from '../utils/i18n';
 
 export function ProfileScreen({ navigation }) {
   const user = useSession((session) => session.user);
+  // The 42 badges start below the fold, so the screen opens without waiting for them.
+  const isSettled = useDeferredValue(true, false);
   const header = (
     <Header title={t('profile.title')}>
       {user && (
@@ -26,7 +29,7 @@ export function ProfileScreen({ navigation }) {
       <Scroll onRefresh={refreshUser}>
         {user ? <OwnProfile user={user} /> : <GuestProfile />}
         <ProfileMenu />
-        <AchievementGrid />
+        {isSettled && <AchievementGrid />}
       </Scroll>
     </Screen>
   );
