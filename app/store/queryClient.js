@@ -22,7 +22,8 @@ export const queryClient = new QueryClient({
       gcTime: Infinity,
       retry: (failures, error) => error.status >= 500 && failures < 1,
     },
-    mutations: { networkMode: 'always' },
+    // Nothing reads a finished mutation once its screen has gone, so no timer need hold it.
+    mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
 
