@@ -5,6 +5,7 @@ import { buzz, scanSavedPicture } from '../device/scanner';
 import { serverUrl } from '../store/api';
 import { metBook } from '../store/met';
 import { useSession } from '../store/session';
+import { useStash } from './useStash';
 
 export const readLink = (text) =>
   readProfileLink(text, [serverUrl, useSession.getState().user?.shareUrl]);
@@ -20,7 +21,9 @@ function resultOf(text, asksEveryone) {
 
 /** The latest scan, from the camera, a picture or pasted text. Each new one replaces the last. */
 export function useScanning() {
-  const [result, setResult] = useState(null);
+  const [lastScan, setResult] = useState(null);
+  const wasRemoved = useStash((stash) => Boolean(lastScan?.id) && !stash.get('met', lastScan.id));
+  const result = wasRemoved ? null : lastScan;
   const [asksEveryone, setAsksEveryone] = useState(false);
   const [isNewToCamera] = useState(createScanLatch);
   // In a browser the camera keeps the first handler that it is given.

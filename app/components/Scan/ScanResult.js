@@ -81,7 +81,7 @@ function Meeting({ met, isNew, onClose }) {
   );
   return (
     <ResultCard title={title} top={top} onClose={onClose}>
-      {Boolean(bio) && (
+      {Boolean(met.person && bio) && (
         <Text variant="small" numberOfLines={2}>
           {bio}
         </Text>
@@ -95,5 +95,5 @@ function Meeting({ met, isNew, onClose }) {
 export function ScanResult({ result: { kind, text, id, isNew }, onClose }) {
   const met = useStash((stash) => id && stash.get('met', id));
   if (kind !== 'person') return <Message kind={kind} text={text} onClose={onClose} />;
-  return met ? <Meeting met={met} isNew={isNew} onClose={onClose} /> : null;
+  return met && <Meeting met={met} isNew={isNew} onClose={onClose} />;
 }
