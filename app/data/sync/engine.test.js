@@ -156,7 +156,8 @@ test('an image over the quota stays on the device, and goes up once there is roo
 });
 
 test('a notice waits for a closed app’s next check, and is heard once', async () => {
-  const { a } = await twoDevices(server);
+  const a = await createTestDevice(server, await signUp(server));
+  await syncAll(a);
   const notice = { type: 'stale', topics: ['friends'] };
   await server.db.transaction().execute((trx) => sendNotice(trx, [a.account.id], notice));
   for (let check = 0; check < 2; check++) {
