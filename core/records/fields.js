@@ -13,7 +13,10 @@ const say = defineMessages('fields', {
 
 export const MAX_LINK_LENGTH = 2000;
 
-export const text = (max) => z.string().trim().max(max, say('tooLong', { max }));
+// A paste can hold NUL, which PostgreSQL cannot store and the server refuses.
+const withoutNul = (value) => value.replaceAll('\0', '');
+
+export const text = (max) => z.string().overwrite(withoutNul).trim().max(max, say('tooLong', { max }));
 export const requiredText = (max) => text(max).min(1, say('required'));
 export const optional = (field) => field.nullable().default(null);
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { KINDS } from '../../core/records/kinds.js';
 import { MAX_EDITS, MAX_WAIT_SECONDS } from '../../core/sync/protocol.js';
+import { perUser } from '../http/perUser.js';
 import { cursorSchema } from './cursor.js';
 import { pageAsJson, readPage } from './pull.js';
 import { pushEdits } from './push.js';
@@ -77,15 +78,6 @@ async function waitForPage(app, request, reply) {
 }
 
 export default async function syncRoutes(app) {
-  const perUser = (max) => ({
-    rateLimit: {
-      max,
-      timeWindow: '1 minute',
-      hook: 'preHandler',
-      keyGenerator: ({ user }) => user.id,
-    },
-  });
-
   app.post(
     '/sync',
     {

@@ -38,7 +38,7 @@ test('a guest’s plans join an account, a replaced edit is restored, and signin
     await account.http.post('/sync', { edits: [{ kind: 'task', record }] });
     await syncNow();
   });
-  await user.press(await screen.findByRole('button', { name: 'All synced, 1 not saved' }));
+  await user.press(await screen.findByRole('button', { name: 'Up to date, 1 not saved' }));
   expect(await screen.findByText('Now: From the tablet')).toBeOnTheScreen();
   await user.press(screen.getByRole('button', { name: 'Restore: Wig' }));
   expect(stash.get('task', tasks[0].id).title).toBe('Wig');

@@ -1,3 +1,4 @@
+import { countNotSaved } from '../../data/sync/notSaved.js';
 import { useStash } from '../../hooks/useStash';
 import { useSync } from '../../store/sync';
 import { t } from '../../utils/i18n';
@@ -17,9 +18,14 @@ const WORTH_COUNTING = 3;
 export function useSyncSummary() {
   const { phase, problem, waiting, total } = useSync();
   const failure = useStash((stash) => stash.storageFailure());
+  const notSaved = useStash(countNotSaved);
   if (failure) {
     const words = { title: t('sync.storage.title'), text: t(`sync.storage.${failure}`) };
     return { phase: 'storage', icon: 'alert-triangle', tone: 'danger', ...words };
+  }
+  if (phase === 'saved' && notSaved > 0) {
+    const words = { title: t('sync.mostly.title'), text: t('sync.mostly.text') };
+    return { phase, ...LOOKS.saved, ...words };
   }
   const isLong = phase === 'waiting' && total >= WORTH_COUNTING;
   const progress = isLong ? { done: total - waiting, total } : null;

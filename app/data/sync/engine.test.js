@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
 import sharp from 'sharp';
 import { renewEpoch } from '../../../server/sync/epoch.js';
 import { sendNotice } from '../../../server/sync/notices.js';
@@ -123,13 +124,18 @@ test('408, 429, 5xx and another server’s 404 keep the queue', async () => {
 test('an edit that gets its whole request refused is set aside, and the rest go on', async () => {
   const { a, b, project } = await twoDevices(server);
   for (let index = 0; index < 40; index++) {
-    a.save('task', { projectId: project.id, title: index === 17 ? 'Bad\0paste' : 'Good' });
+    a.save('task', { projectId: project.id, title: index === 17 ? 'Blocked' : 'Good' });
   }
+  const tooLarge = new HttpError(413, 'server_error');
+  const textOf = (body) =>
+    body instanceof Uint8Array ? gunzipSync(body).toString() : JSON.stringify(body);
+  a.link = (send, { body }) =>
+    textOf(body)?.includes('Blocked') ? Promise.reject(tooLarge) : send();
   await syncAll(a, b);
   assert.equal(b.stash.list('task').length, 40);
   assert.deepEqual(
     a.stash.notes().map(({ record }) => record.title),
-    ['Bad\0paste']
+    ['Blocked']
   );
 });
 

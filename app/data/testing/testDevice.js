@@ -10,7 +10,7 @@ const direct = (send) => send();
 
 /**
  * The app's stash and sync engine on storage in memory, talking to a real server. Every request
- * goes through `device.link(send, { method, path })`, which a test can replace to break it.
+ * goes through `device.link(send, { method, body })`, which a test can replace to break it.
  */
 export async function createTestDevice(server, account, options = {}) {
   const { storage = createMemoryStorage(), newId = randomUUID, clockError = 0 } = options;
@@ -22,7 +22,7 @@ export async function createTestDevice(server, account, options = {}) {
     return (path, body, { signal, ...rest }) =>
       device.link((changes) => client[method](path, body, { signal, ...rest, ...changes }), {
         method,
-        path,
+        body,
       });
   }
 
