@@ -151,6 +151,7 @@ test('two tabs share their edits, and a full disk is shown and recovers', async 
   await Promise.all([left.tick('Wig').click(), right.tick('Staff').click()]);
   for (const { dial } of [left, right]) await expect(dial('Frieren')).toHaveText('100%');
 
+  await page.bringToFront();
   await page.evaluate(() => {
     const { put } = IDBObjectStore.prototype;
     window.freeSpace = () => (IDBObjectStore.prototype.put = put);
@@ -166,4 +167,5 @@ test('two tabs share their edits, and a full disk is shown and recovers', async 
   await page.evaluate(() => window.freeSpace());
   await expect(right.tick('Cape')).toBeVisible({ timeout: 15_000 });
   await expect(left.text('Saved on this device')).toBeVisible();
+  await expect(left.text('No loose threads')).toBeVisible();
 });

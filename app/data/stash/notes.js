@@ -9,5 +9,7 @@ export const removeNote = (shelf, id) => shelf.set(keyOf(NOTE, id), undefined);
 
 /** Keeps a version that is not the stored one, so that its author can have it back. */
 export function setAside(shelf, { kind, record, deleted }, why) {
+  // Nothing in an achievement is typed, and two devices often unlock the same one.
+  if (kind === 'achievement') return;
   addNote(shelf, { id: `${kind}/${record.id}/${record.updatedAt}`, kind, record, deleted, ...why });
 }

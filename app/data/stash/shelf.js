@@ -1,4 +1,4 @@
-import { beats, sameVersion } from '../../../core/sync/versions.js';
+import { beats, sameContent, sameVersion } from '../../../core/sync/versions.js';
 import { decode, encode, STATE_KEY } from './format.js';
 import { addNote, setAside } from './notes.js';
 import { createViews } from './views.js';
@@ -46,7 +46,7 @@ export function createShelf({ storage, name, now, onChange }) {
     if (sameVersion(mine, theirs)) return mine;
     if (!mine.unsent !== !theirs.unsent) return mine.unsent ? mine : theirs;
     const [winner, loser] = beats(mine, theirs) ? [mine, theirs] : [theirs, mine];
-    if (loser.unsent) setAside(shelf, loser, { reason: 'replaced' });
+    if (loser.unsent && !sameContent(loser, winner)) setAside(shelf, loser, { reason: 'replaced' });
     return winner;
   }
 

@@ -35,7 +35,7 @@ const toEdit = ({ kind, record, deleted, unsent }) => ({
 
 function reportLoss(shelf, sent, onServer, { status, code, message }) {
   const changedNothing = onServer ? sameContent(sent, onServer) : sent.deleted;
-  if (changedNothing || sent.kind === 'achievement') return;
+  if (changedNothing) return;
   setAside(
     shelf,
     sent,
