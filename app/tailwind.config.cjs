@@ -45,7 +45,7 @@ module.exports = {
     },
     extend: {
       maxWidth: { column: '560px' },
-      borderWidth: { card: '1.5px' },
+      borderWidth: { thick: '1.5px' },
       keyframes: {
         arrive: { from: { opacity: '0.4', transform: 'translateY(10px) scale(0.97)' } },
         rise: { from: { transform: 'translateY(48px)' } },

@@ -10,7 +10,7 @@ const COVER = { width: '100%', aspectRatio: 1, borderRadius: 18 };
 export function BuildTile({ build }) {
   const { character, series, percent, coverPath, coverKey } = build;
   return (
-    <View className="grow rounded-card border-card border-line bg-card p-1.5">
+    <View className="grow rounded-card border-thick border-line bg-card p-1.5">
       <PictureTile
         path={coverPath}
         imageKey={coverKey}

@@ -26,4 +26,4 @@ export function Field({ label, error, hint, className = '', children }) {
 }
 
 export const fieldBox = (error) =>
-  `min-h-[52px] rounded-control border-card bg-card px-3.5 ${error ? 'border-danger' : 'border-line'}`;
+  `min-h-[52px] rounded-control border-thick bg-card px-3.5 ${error ? 'border-danger' : 'border-line'}`;
