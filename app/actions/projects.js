@@ -8,7 +8,7 @@ import { navigationRef } from '../navigation/navigationRef';
 import { buildOf, hasRoomForProject } from '../store/builds';
 import { stash } from '../store/stash';
 import { t } from '../utils/i18n';
-import { taskEdit } from './tasks';
+import { showAdded, taskEdit } from './tasks';
 
 const projectEdit = (record) => ({ kind: 'project', record });
 
@@ -51,7 +51,7 @@ export function changeProject(opened, changes) {
 export function addStarters(project, starterIds) {
   const edits = starterEdits(project.id, starterIds);
   if (edits.length === 0) showToast(t('starters.nothingNew'));
-  else showUndo(t('starters.added', { count: edits.length }), stash.save(edits).undo);
+  else showAdded(project.id, t('starters.added', { count: edits.length }), stash.save(edits).undo);
 }
 
 export function duplicateProject({ id, character }) {

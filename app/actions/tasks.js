@@ -7,6 +7,7 @@ import { STATUS_ICONS } from '../constants/icons';
 import { tick } from '../device/haptics';
 import { newId } from '../device/ids';
 import { navigationRef } from '../navigation/navigationRef';
+import { isOwn } from '../store/builds';
 import { linger, settle } from '../store/lingering';
 import { stash } from '../store/stash';
 import { t } from '../utils/i18n';
@@ -63,9 +64,13 @@ export function changeTask(opened, changes) {
   showUndo(movedTo ? t('task.moved', { character: movedTo.character }) : t('task.saved'), undo);
 }
 
+/** Undoing an addition deletes tasks, which only the project's owner may do. */
+export const showAdded = (projectId, text, undo) =>
+  showToast(text, isOwn(stash.get('project', projectId)) && undoing(undo));
+
 export function duplicateTask(task) {
   const { undo } = stash.save([taskEdit(copyTask(task, newId()))]);
-  showUndo(t('task.duplicated', { title: task.title }), undo);
+  showAdded(task.projectId, t('task.duplicated', { title: task.title }), undo);
 }
 
 export function deleteTask(task) {

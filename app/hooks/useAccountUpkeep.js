@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { hideToast } from '../components/ui/toasts';
 import { catchUpOnPurchases } from '../store/billing';
 import { refreshUser, setUser, useSession } from '../store/session';
 
@@ -32,6 +33,12 @@ export function useAccountUpkeep() {
     );
     return () => foreground.remove();
   }, [userId]);
+
+  // A toast names the account's records, and its Undo would change them.
+  useEffect(
+    () => useSession.subscribe(({ user }, before) => before.user && !user && hideToast()),
+    []
+  );
 
   useEffect(() => {
     if (!planExpiresAt) return undefined;
