@@ -3,8 +3,9 @@ import * as Brightness from 'expo-brightness';
 import { useKeepAwake } from 'expo-keep-awake';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { AppState, Platform, Share } from 'react-native';
+import { AppState, Linking, Platform, Share } from 'react-native';
 import { navigationRef } from '../navigation/navigationRef';
+import { serverUrl } from '../store/api';
 import { createAccount } from '../testing/accounts';
 import { renderApp } from '../testing/renderApp';
 
@@ -113,4 +114,16 @@ test('a profile is edited and saved', async () => {
   expect((await account.http.get('/me')).socials).toEqual([
     { network: 'instagram', handle: 'moth.thimble' },
   ]);
+});
+
+test('a profile link opens its profile, from cold and from warm', async () => {
+  const [{ user: first }, { user: second }] = [await createAccount(), await createAccount()];
+  Linking.getInitialURL.mockResolvedValueOnce(`${serverUrl}/u/${first.shareSlug}`);
+  await renderApp({ as: await createAccount() });
+  await screen.findByText(`@${first.username}`);
+
+  const [, openLink] = Linking.addEventListener.mock.calls.at(-1);
+  act(() => openLink({ url: `cosplayplanner://u/${second.shareSlug}` }));
+  await screen.findByText(`@${second.username}`);
+  expect(await button('Add friend')).toBeOnTheScreen();
 });
