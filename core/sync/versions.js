@@ -8,6 +8,8 @@ export function stampAfter(updatedAt, now) {
   return new Date(Math.max(earliest, now.getTime())).toISOString();
 }
 
+export const earlierOf = (one, other) => (Date.parse(one) <= Date.parse(other) ? one : other);
+
 // What a person typed, without the fields that the stash and the server keep for themselves.
 // Records have passed their schema, which puts the fields in one order.
 function contentOf({ record, deleted }) {

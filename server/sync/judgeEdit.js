@@ -41,7 +41,8 @@ function replacesUnseen(batch, edit, stored) {
   if (!stored || edit.kind === 'achievement') return false;
   // A device's own stamps put its edits in order, even when it missed an answer.
   if (stored.deviceId === batch.deviceId && !edit.restamped) return false;
-  const seen = Date.parse(edit.baseUpdatedAt) >= stampOf(stored);
+  // After a tie, a base with that stamp could be either version.
+  const seen = Date.parse(edit.baseUpdatedAt) >= stampOf(stored) + stored.wonTie;
   return !seen && !sameContent(edit, versionOf(stored));
 }
 
@@ -60,6 +61,7 @@ function store(batch, edit, stored) {
     state: edit.deleted ? DELETED : undeleted,
     editorId: batch.actorId,
     deviceId: batch.deviceId,
+    wonTie: stored && stampOf(stored) === stampOf(edit) ? 1 : 0,
     asSent: kind === 'task' && !edit.bare && !edit.restamped,
   });
 }

@@ -18,10 +18,11 @@ export async function inChunks(rows, run) {
   }
 }
 
-function fromRow(row) {
-  const { key, kind, ownerId, projectId, state, editorId, deviceId } = row;
-  const record = JSON.parse(row.body);
-  return { key, kind, ownerId, projectId, state, editorId, deviceId, record };
+const fromRow = (row) => Object.assign(row, { record: JSON.parse(row.body) });
+
+function toRow({ key, kind, ownerId, projectId, state, editorId, deviceId, wonTie, record }) {
+  const body = JSON.stringify(record);
+  return { key, kind, id: record.id, ownerId, projectId, state, body, editorId, deviceId, wonTie };
 }
 
 /** A stored record as its author left it, whatever became of its project. */
@@ -33,16 +34,17 @@ export const selectStored = async (db, narrow) =>
 
 /** Without `moved`, stored tasks keep their project, which spares the database an index. */
 export function saveStored(trx, stored, { moved = false } = {}) {
-  const rows = stored.map(
-    ({ key, kind, ownerId, projectId, state, editorId, deviceId, record }) => {
-      const body = JSON.stringify(record);
-      return { key, kind, id: record.id, ownerId, projectId, state, body, editorId, deviceId };
-    }
-  );
-  const changeable = ['state', 'body', 'editorId', 'deviceId', ...(moved ? ['projectId'] : [])];
+  const changeable = [
+    'state',
+    'body',
+    'editorId',
+    'deviceId',
+    'wonTie',
+    ...(moved ? ['projectId'] : []),
+  ];
   const replace = (eb) =>
     Object.fromEntries(changeable.map((column) => [column, eb.ref(`excluded.${column}`)]));
-  return inChunks(rows, (chunk) =>
+  return inChunks(stored.map(toRow), (chunk) =>
     trx
       .insertInto('record')
       .values(chunk)

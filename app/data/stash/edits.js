@@ -1,6 +1,6 @@
 import { min } from 'date-fns/min';
 import { RECORD_SCHEMAS } from '../../../core/records/kinds.js';
-import { stampAfter } from '../../../core/sync/versions.js';
+import { earlierOf, stampAfter } from '../../../core/sync/versions.js';
 import { keyOf } from './format.js';
 import { queueUploads } from './images.js';
 
@@ -9,8 +9,9 @@ export const versionOf = ({ record, deleted }) => ({ record, deleted });
 function unsentMark(current, madeOn) {
   if (!current) return { baseUpdatedAt: null, onServer: null };
   if (current.unsent) return current.unsent;
+  const { updatedAt } = current.record;
   // A form that stayed open during a pull was filled from an older version than the current one.
-  const baseUpdatedAt = madeOn ?? current.record.updatedAt;
+  const baseUpdatedAt = earlierOf(madeOn ?? updatedAt, updatedAt);
   return { baseUpdatedAt, onServer: versionOf(current) };
 }
 

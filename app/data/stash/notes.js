@@ -1,3 +1,4 @@
+import { sameContent } from '../../../core/sync/versions.js';
 import { keyOf, NOTE } from './format.js';
 
 /** Lists something under "Not saved". A note with the same id is the same note. */
@@ -11,5 +12,9 @@ export const removeNote = (shelf, id) => shelf.set(keyOf(NOTE, id), undefined);
 export function setAside(shelf, { kind, record, deleted }, why) {
   // Nothing in an achievement is typed, and two devices often unlock the same one.
   if (kind === 'achievement') return;
-  addNote(shelf, { id: `${kind}/${record.id}/${record.updatedAt}`, kind, record, deleted, ...why });
+  let id = `${kind}/${record.id}/${record.updatedAt}`;
+  // Two different versions can carry one stamp.
+  const isTaken = (note) => note && !sameContent(note, { record, deleted });
+  while (isTaken(shelf.get(keyOf(NOTE, id)))) id += '+';
+  addNote(shelf, { id, kind, record, deleted, ...why });
 }

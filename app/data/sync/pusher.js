@@ -1,5 +1,5 @@
 import { inSendingOrder, MAX_EDITS } from '../../../core/sync/protocol.js';
-import { sameContent, sameVersion, stampAfter } from '../../../core/sync/versions.js';
+import { earlierOf, sameContent, sameVersion, stampAfter } from '../../../core/sync/versions.js';
 import { versionOf } from '../stash/edits.js';
 import { keyOf } from '../stash/format.js';
 import { setAside } from '../stash/notes.js';
@@ -60,7 +60,9 @@ function settle(shelf, sent, result) {
     shelf.set(key, onServer ? { kind, ...onServer } : undefined);
   } else {
     // It was edited again while this version was on its way, and stays in the queue.
-    const baseUpdatedAt = accepted ? sent.record.updatedAt : held.unsent.baseUpdatedAt;
+    const baseUpdatedAt = accepted
+      ? earlierOf(sent.record.updatedAt, shown.record.updatedAt)
+      : held.unsent.baseUpdatedAt;
     shelf.set(key, { ...held, unsent: { ...held.unsent, baseUpdatedAt, onServer } });
   }
 }
@@ -77,7 +79,7 @@ export async function pushAll({ shelf, http, sender, signal }) {
   }
 
   let size = MAX_EDITS;
-  while (shelf.views.unsent.size > 0) {
+  while (shelf.views.unsent.size > 0 && !signal.aborted) {
     const now = shelf.now();
     const entries = inSendingOrder(shelf.views.unsent.values())
       .slice(0, size)

@@ -21,6 +21,7 @@ export async function up(db) {
     .addColumn('body', 'text', required)
     .addColumn('editorId', 'text', required)
     .addColumn('deviceId', 'text', required)
+    .addColumn('wonTie', 'integer', (column) => column.notNull().defaultTo(0))
     .execute();
   await index('recordByOwner', 'record', ['ownerId', 'kind']);
   await index('recordByProject', 'record', ['projectId']);

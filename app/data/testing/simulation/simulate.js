@@ -50,7 +50,10 @@ function fateOf(edit, edits, stored) {
     : 'deleted';
   if (finalMark === mark) return 'stored';
   if (edits.some((later) => later.key === key && later.madeOn === mark)) return 'edited';
-  if (device.stash.notes().some((note) => isIt(note) && markOf(note) === mark)) return 'reported';
+  // Deletions of one record are all the same edit, so one report covers them.
+  const authors = edits.filter((same) => same.key === key && same.mark === mark);
+  const notes = authors.flatMap((author) => author.device.stash.notes());
+  if (notes.some((note) => isIt(note) && markOf(note) === mark)) return 'reported';
   return assert.fail(`${key}: the edit "${mark}" was lost without a word`);
 }
 
