@@ -1,3 +1,4 @@
+import { assigneeIdOf } from '../collaborators.js';
 import { dayOf, daysBetween } from '../days.js';
 import { toMils } from '../money/mils.js';
 import { ownsProject } from '../records/owner.js';
@@ -60,7 +61,10 @@ function ownerCounts(project, tasks, finishDays) {
  */
 export function tallyProject(project, tasks, userId) {
   const owned = ownsProject(project, userId);
-  const mine = tasks.filter(({ assigneeId }) => (assigneeId ? assigneeId === userId : owned));
+  const mine = tasks.filter((task) => {
+    const assigneeId = assigneeIdOf(task, project);
+    return assigneeId ? assigneeId === userId : owned;
+  });
   const finishesOf = (some) =>
     some.filter((task) => isDone(task) && task.completedAt).map(toFinish);
   const finishes = finishesOf(mine);

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { assigneeIdOf, isShared } from '../../../core/collaborators';
 import { daysBetween } from '../../../core/days';
 import { isLate } from '../../../core/planning/due';
 import { isDueAfterDeadline } from '../../../core/planning/pace';
@@ -7,6 +8,7 @@ import { TYPE_ICONS } from '../../constants/icons';
 import { useToday } from '../../hooks/useToday';
 import { nearDay } from '../../utils/format';
 import { t } from '../../utils/i18n';
+import { AssigneeLine } from '../Collaborator/AssigneeLine';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -24,8 +26,7 @@ function dueFact(task, project, today) {
 
 const DOT = ' · ';
 
-/** A row's quiet second line: the type, when it is due, and where it belongs. */
-export function TaskFacts({ task, project, place }) {
+function FactLine({ task, project, place }) {
   const due = dueFact(task, project, useToday());
   return (
     <View className="flex-row gap-1">
@@ -49,5 +50,16 @@ export function TaskFacts({ task, project, place }) {
         </Text>
       )}
     </View>
+  );
+}
+
+/** A row's quiet lines: the type, when it is due, where it belongs, and who is on it. */
+export function TaskFacts({ task, project, place }) {
+  const assigneeId = isShared(project) && assigneeIdOf(task, project);
+  return (
+    <>
+      <FactLine task={task} project={project} place={place} />
+      {assigneeId && <AssigneeLine assigneeId={assigneeId} />}
+    </>
   );
 }

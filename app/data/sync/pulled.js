@@ -9,7 +9,7 @@ import { readVersion } from './answers.js';
 export const laterOf = (known, shown) => (known && beats(known, shown) ? known : shown);
 
 // A record offered again after a restore is no edit: it names itself as its base.
-const isOffer = ({ record, unsent }) => unsent.baseUpdatedAt === record.updatedAt;
+export const isOffer = ({ record, unsent }) => unsent.baseUpdatedAt === record.updatedAt;
 
 function takeVersion(shelf, kind, pulled) {
   const key = keyOf(kind, pulled.record.id);

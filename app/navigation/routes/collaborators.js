@@ -1,1 +1,9 @@
-export const collaboratorRoutes = [];
+import { CollaboratorsScreen } from '../../screens/CollaboratorsScreen';
+
+export const collaboratorRoutes = [
+  {
+    name: 'Collaborators',
+    path: 'projects/:projectId/collaborators',
+    screen: () => CollaboratorsScreen,
+  },
+];
