@@ -13,6 +13,17 @@ jest.mock('expo-network', () => require('./standIns/network'));
 jest.mock('expo-notifications', () => require('./standIns/notifications'));
 jest.mock('expo-secure-store', () => require('./standIns/secureStore'));
 
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => {
+  const types = jest.requireActual('expo-background-task/build/BackgroundTask.types');
+  return {
+    ...types,
+    getStatusAsync: jest.fn(async () => types.BackgroundTaskStatus.Available),
+    registerTaskAsync: jest.fn(async () => {}),
+    unregisterTaskAsync: jest.fn(async () => {}),
+  };
+});
+
 jest.mock('expo-constants', () => {
   const constants = jest.requireActual('expo-constants');
   const expoConfig = {

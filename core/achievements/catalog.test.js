@@ -131,8 +131,11 @@ for (const { code, title, rule } of ACHIEVEMENTS) {
 }
 
 test('a task counts for its assignee, or else for the owner of its project', () => {
-  const earns = (ownerId, assigneeId) =>
-    earnedCodes(build([done({ assigneeId })], { ownerId })).includes('first_stitch');
+  const earns = (ownerId, assigneeId, collaboratorIds = [ownerId === ME ? FRIEND : ME]) =>
+    earnedCodes(build([done({ assigneeId })], { ownerId, collaboratorIds })).includes(
+      'first_stitch'
+    );
+  assert.ok(earns(ME, FRIEND, []), 'An assignee who has left counts as nobody.');
   assert.deepEqual(
     [earns(ME, null), earns(ME, FRIEND), earns(FRIEND, ME), earns(FRIEND, null)],
     [true, false, true, false]
