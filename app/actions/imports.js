@@ -1,8 +1,8 @@
 import { ask } from '../components/ui/dialogs';
-import { showUndo } from '../components/ui/toasts';
 import { newId } from '../device/ids';
 import { stash } from '../store/stash';
 import { t } from '../utils/i18n';
+import { showAdded } from './tasks';
 
 export const agreesToLeaveOut = ({ ready, unclear }) =>
   unclear.length === 0 ||
@@ -23,7 +23,7 @@ export function saveImport({ importer, rows, projectId, newProject, onUndo }) {
     ...(newProject ? [{ kind: 'project', record: { ...newProject, id: projectId } }] : []),
     ...tasks.map((record) => ({ kind: 'task', record })),
   ]);
-  showUndo(t('transfer.import.added', { count: tasks.length }), () => {
+  showAdded(projectId, t('transfer.import.added', { count: tasks.length }), () => {
     onUndo?.();
     undo();
   });

@@ -11,6 +11,15 @@ import { renderApp } from '../testing/renderApp';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+// A phone has no Buffer. Seeing Node's, this library would trust Expo's UTF-8-only TextDecoder.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding.js');
+  globalThis.Buffer = nodeBuffer;
+  return library;
+});
+
 const button = (name) => screen.findByRole('button', { name });
 
 /** The system's picker gives a copy in the cache. */
