@@ -7,6 +7,7 @@ const UNTRANSLATED = [
   'nativewind',
   'country-to-currency',
   '@exodus',
+  'jschardet',
   'nanoid',
   'unzipit',
   'uuid',
@@ -23,6 +24,8 @@ const phone = (platform) => ({
     '\\.css$': '<rootDir>/testing/phoneStyles.js',
     // Jest has no XMLHttpRequest. Node's build of axios reaches the real server without it.
     '^axios$': require.resolve('axios'),
+    // The build that Metro gives a phone.
+    '^jschardet$': '<rootDir>/../node_modules/jschardet/dist/jschardet.esm.min.js',
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSLATED.join('|')})`,

@@ -9,6 +9,7 @@ async function textOfFile() {
   if (!file) return null;
   try {
     if (file.size > MAX_IMPORT_BYTES) return refusal('too_big');
+    await import('../device/textEncodings');
     const { decodeFile } = await import('../../core/sheets/decodeFile');
     return { ...decodeFile(await file.read(0, file.size)), fileName: file.name };
   } finally {

@@ -43,10 +43,11 @@ test('imports a list and a file, and restores a deleted project from a backup', 
   expect(project.character).toBe('Moon Archer');
 
   act(() => navigationRef.navigate('Import', { projectId: project.id }));
-  const copy = willPick('plan.csv', Buffer.from('\ufeffTask\tCost\nCrêpe\t12', 'utf16le'));
+  const copy = willPick('plan.csv', Buffer.from('Task\tCost\nCrêpe\t12', 'latin1'));
   await user.press(await button('Choose a file'));
   await user.press(await button('Add 1 task'));
   await screen.findByText('Added 1 task');
+  expect(stash.list('task').map(({ title }) => title)).toContain('Crêpe');
   expect(copy.exists).toBe(false);
 
   const coverKey = newId();

@@ -143,6 +143,18 @@ test('a stray quotation mark in copied cells is text', () => {
   assert.equal(brief('Item\tCost\n"Moon" wig\t30\nHat\t4'), '"Moon" wig 30.00; Hat 4.00');
 });
 
+test('one accent or currency sign is enough to read a file rightly', () => {
+  const prose = 'Wig,"This is the one that we want for the con, and it is in the shop"\n';
+  const files = [
+    ['Item,Price\nWig,£48\n', 'latin1'],
+    ['Item,Price\nCrêpe,4\n', 'latin1'],
+    [`${prose.repeat(4000)}Crêpe,4\n`, 'utf8'],
+  ];
+  for (const [text, encoding] of files) {
+    assert.equal(decodeFile(Buffer.from(text, encoding)).text, text);
+  }
+});
+
 test('decodes what Excel and Google Sheets save', () => {
   const text = 'Item;Price\r\nPerücke, silber;48,00 €\r\nCrêpe;3,00 €\r\n';
   const files = [
