@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import {
   companySchema,
@@ -40,7 +40,11 @@ export function useUpcomingEvents(typedCity, position) {
   });
   // A kept answer can be from an earlier day.
   const events = useMemo(() => items.filter(({ endDate }) => endDate >= today), [items, today]);
-  return { ...pages, events, city };
+  // The last search's events stay until the next one's arrive.
+  const asked = JSON.stringify(search);
+  const [answered, setAnswered] = useState(asked);
+  if (answered !== asked && !pages.query.isPlaceholderData) setAnswered(asked);
+  return { ...pages, events, city, answered };
 }
 
 /** Open invitations. Going answers one at once, even with no signal. */

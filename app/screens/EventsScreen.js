@@ -25,7 +25,7 @@ export function EventsScreen({ navigation }) {
   const withAccount = useAccountGate();
   const [typed, setTyped] = useState('');
   const { position, problem, isFinding, find, forget } = usePosition();
-  const { query, events, loadMore, city } = useUpcomingEvents(typed, position);
+  const { query, events, loadMore, city, answered } = useUpcomingEvents(typed, position);
   const isNearMe = Boolean(position || isFinding);
   const openSubmit = () => withAccount(() => navigation.navigate('EventSubmit'));
 
@@ -71,7 +71,7 @@ export function EventsScreen({ navigation }) {
       </View>
       <List
         // Another search starts at its top.
-        key={`${city} ${Boolean(position)}`}
+        key={answered}
         underButton
         data={events}
         renderItem={drawEvent}

@@ -20,7 +20,7 @@ export const EventRow = memo(function EventRow({ event, children }) {
   const { name, city, country, distanceKm } = event;
   const distance = distanceKm !== undefined && distanceOf(distanceKm);
   return (
-    <Card small className="mb-2 gap-2.5">
+    <Card small testID={distance ? 'event-at-distance' : undefined} className="mb-2 gap-2.5">
       <Tap className="flex-row items-center gap-3" onPress={() => openEvent(event)}>
         <DayTile day={event.startDate} />
         <View className="flex-1">
