@@ -16,11 +16,14 @@ import { openWaker } from './waker.js';
 // Routes that take more (sync, media) state their own `bodyLimit`.
 const BODY_LIMIT = 100_000;
 
+// Each chunk is a trip to the thread pool, and a page of sync fits in one of these.
+const CHUNK = 256 * 1024;
+
 // Answers are made once and sent once, so time spent packing them tighter is never won back.
 const FAST_COMPRESSION = {
   encodings: ['br', 'gzip'],
-  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
-  zlibOptions: { level: 3 },
+  brotliOptions: { chunkSize: CHUNK, params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+  zlibOptions: { chunkSize: CHUNK, level: 3 },
 };
 
 async function connectStorage(app) {

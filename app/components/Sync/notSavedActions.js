@@ -1,3 +1,4 @@
+import { showAdded } from '../../actions/tasks';
 import { canRestore, dismissNotes, restoreNote } from '../../data/sync/notSaved.js';
 import { newId } from '../../device/ids';
 import { copyText } from '../../device/share';
@@ -8,8 +9,12 @@ import { showToast, showUndo } from '../ui/toasts';
 import { differencesOf, openPaywall, titleOf } from './notSavedText';
 
 function restore(note) {
+  const { kind, record, deleted } = note;
+  const addsTask = kind === 'task' && !deleted && !stash.get('task', record.id);
   const { undo } = restoreNote(stash, note, newId);
-  showUndo(t(note.deleted ? 'sync.deletedAgain' : 'sync.restored', { name: titleOf(note) }), undo);
+  const text = t(deleted ? 'sync.deletedAgain' : 'sync.restored', { name: titleOf(note) });
+  if (addsTask) showAdded(record.projectId, text, undo);
+  else showUndo(text, undo);
 }
 
 export function dismiss(notes) {

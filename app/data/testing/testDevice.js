@@ -47,7 +47,7 @@ export async function createTestDevice(server, account, options = {}) {
       device.account = next;
       await device.stash.open(next?.id);
       if (!next) return;
-      const client = createHttp({ baseUrl: server.url, token: next.token });
+      const client = createHttp({ baseUrl: server.url, token: next.token, maxRedirects: 0 });
       const http = { get: linked(client, 'get'), post: linked(client, 'post') };
       const onNotice = (notice) => device.notices.push(notice);
       const onStatus = (status) => device.onStatus?.(status);
