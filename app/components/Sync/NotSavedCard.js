@@ -45,6 +45,8 @@ function Differences({ note }) {
 }
 
 export function NotSavedCard({ item }) {
+  // Its buttons depend on which projects exist.
+  useStash((stash) => stash.list('project'));
   const name = titleOf(item);
   const hasTyping = Boolean(item.record) && !item.deleted && item.reason !== 'archived';
   return (

@@ -1,5 +1,11 @@
 import { showAdded } from '../../actions/tasks';
-import { canRestore, dismissNotes, restoreNote } from '../../data/sync/notSaved.js';
+import {
+  canRestore,
+  dismissNotes,
+  recoverTasks,
+  restoreNote,
+  strandedTasks,
+} from '../../data/sync/notSaved.js';
 import { newId } from '../../device/ids';
 import { copyText } from '../../device/share';
 import { stash } from '../../store/stash';
@@ -32,7 +38,15 @@ function restoreTitle({ reason, deleted }) {
   return t(reason === 'replaced' ? 'sync.restore' : 'sync.sendAgain');
 }
 
+function recover(note) {
+  const character = t('sync.standIn');
+  recoverTasks(stash, note, { character, currency: stash.list('project')[0]?.currency ?? 'USD' });
+  showToast(t('sync.recovered', { name: character }));
+}
+
 function mainAction(note) {
+  const count = strandedTasks(stash, note).length;
+  if (count > 0) return { title: t('sync.recover', { count }), onPress: () => recover(note) };
   if (canRestore(stash, note)) return { title: restoreTitle(note), onPress: () => restore(note) };
   if (note.reason === 'archived')
     return { title: t('sync.seePlans'), onPress: () => openPaywall('projects') };

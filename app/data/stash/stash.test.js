@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { KINDS } from '../../../core/records/kinds.js';
-import { listNotSaved } from '../sync/notSaved.js';
+import { listNotSaved, recoverTasks, strandedTasks } from '../sync/notSaved.js';
 import { createMemoryStorage } from '../testing/memoryStorage.js';
 import { createStash } from './createStash.js';
 
@@ -96,6 +96,17 @@ for (const text of ['', '{"v":1,"kind":"ta', 'null', '{"v":1,"kind":"task"}', '{
     assert.equal(await stash.imageKeysInUse(), null);
   });
 }
+
+test('a guest recovers the tasks of a project that cannot be read', async () => {
+  const { storage, project, task } = await withCostume();
+  storage.shelf('guest').set(`project/${project.id}`, '{"v":1,"record":{"currency":"JPY","dead');
+  const stash = await opened(storage);
+  const [note] = stash.notes();
+  assert.deepEqual([stash.list('task'), strandedTasks(stash, note)], [[], [task]]);
+  recoverTasks(stash, note, { character: 'Recovered', currency: 'USD' });
+  assert.deepEqual([stash.list('task'), strandedTasks(stash, note)], [[task], []]);
+  assert.equal(stash.get('project', project.id).currency, 'JPY');
+});
 
 test('two tabs that write one record keep both versions', async () => {
   const { storage, stash, task } = await withCostume();

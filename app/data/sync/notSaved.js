@@ -75,3 +75,17 @@ export function restoreNote(stash, note, newId) {
   const steps = [stash.save(edits), dismissNotes(stash, notes)];
   return { undo: () => steps.forEach((step) => step.undo()) };
 }
+
+/** A guest's intact tasks whose project this note set aside. An account pulls its project again. */
+export function strandedTasks(stash, note) {
+  const [, projectId] = note.id.match(/^damaged\/project\/([^/]+)/) ?? [];
+  if (!projectId || stash.ownerId() || projectEntry(stash, projectId)) return [];
+  return stash.hiddenTasks().filter((task) => task.projectId === projectId);
+}
+
+/** Shows stranded tasks again, in a stand-in project with the lost one's id. The note stays. */
+export function recoverTasks(stash, note, standIn) {
+  const [{ projectId }] = strandedTasks(stash, note);
+  const currency = note.text.match(/"currency":"([A-Z]{3})"/)?.[1] ?? standIn.currency;
+  stash.save([{ kind: 'project', record: { ...standIn, id: projectId, currency } }]);
+}
