@@ -1,30 +1,21 @@
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { commentPageSchema, feedPageSchema, newCommentSchema } from '../../core/feed/schemas.js';
 import { newId } from '../device/ids';
 import { api } from '../store/api';
 import { queryClient } from '../store/queryClient';
+import { usePages } from './usePages';
 
 export const refreshFeed = () => queryClient.invalidateQueries({ queryKey: ['feed'] });
 
-function usePages(path, schema) {
-  const query = useInfiniteQuery({
-    queryKey: ['feed', path],
-    queryFn: async ({ pageParam, signal }) =>
-      schema.parse(await api.get(path, undefined, { params: { cursor: pageParam }, signal })),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.cursor,
-  });
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
-  const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
-  return { query, items, loadMore };
-}
+const useFeedPages = (path, schema) => usePages({ queryKey: ['feed', path], path, schema });
 
 const commentsPath = (activityId) => `/activity/${encodeURIComponent(activityId)}/comments`;
 
-export const useFeed = () => usePages('/feed', feedPageSchema);
+export const useFeed = () => useFeedPages('/feed', feedPageSchema);
 
-export const useComments = (activityId) => usePages(commentsPath(activityId), commentPageSchema);
+export const useComments = (activityId) =>
+  useFeedPages(commentsPath(activityId), commentPageSchema);
 
 export const deleteComment = ({ id }) => api.delete(`/comments/${id}`).then(refreshFeed);
 

@@ -41,6 +41,8 @@ function SubmitSheet({ navigation }) {
     form.setValue('coordinates', writeCoordinates(position), edited);
   }
 
+  // A date field takes no focus, so its error can be scrolled out of sight.
+  const { startDate, endDate } = form.formState.errors;
   const listedId = error?.body?.eventId;
   const seeListed = listedId && {
     title: t('events.submit.seeListed'),
@@ -51,6 +53,7 @@ function SubmitSheet({ navigation }) {
       {error && (
         <Notice tone="danger" icon="alert-circle" text={error.message} action={seeListed} />
       )}
+      {Boolean(startDate ?? endDate) && <Notice tone="warn" text={t('events.submit.checkDays')} />}
       <Button
         title={t('events.submit.send')}
         busy={isPending}
