@@ -95,7 +95,7 @@ export function EventDetailScreen({ route, navigation }) {
       )}
       <EventChoices event={event} plan={plan} friends={company.friends} canInvite={canInvite} />
       <SectionTitle title={t('events.friends.title')} className="-mt-1" />
-      {!query.isError && <QueryStatus query={company.query} />}
+      {!(query.isError && company.query.data) && <QueryStatus query={company.query} />}
     </View>
   );
   const nobody = (company.query.data || !company.isSignedIn) && (

@@ -7,8 +7,8 @@ import { kmOf, pointOf } from './sphere.js';
 
 export const PAGE_SIZE = 30;
 const FEW_CITIES = 20;
-// In the globe's radii: about 25 km, then four times as far each time, up to its far side.
-const REACHES = [0.004, 0.016, 0.064, 0.256, 2.1];
+// In the globe's radii: from about 25 km to its far side.
+const REACHES = [0.004, 0.016, 0.064, 0.25, 0.5, 0.75, 1, 1.25, 1.5, 2.1];
 
 /** A cursor names a page's last row: its gap when it was sorted by distance, first day and id. */
 export const cursorSchema = z
