@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { startMailbox } from './auth/testing/mailbox.js';
 import { projectEdit, pushEdits, taskEdit } from './testing/edits.js';
-import { freshStorage } from './testing/freshStorage.js';
+import { freshStorage, needs } from './testing/freshStorage.js';
 import { smallJpeg } from './testing/pictures.js';
 import { pull } from './testing/records.js';
 import { signUp } from './testing/signUp.js';
@@ -13,9 +13,6 @@ import { killDuringWrites } from './testing/stress/killDuringWrites.js';
 import { relayTo } from './testing/stress/relay.js';
 import { until } from './testing/until.js';
 
-const needs = (setting) => ({
-  skip: !process.env[setting] && `needs ${setting}: run it under .ci/with-services`,
-});
 const outcome = ({ status, body }) => [status, body.code];
 
 async function start(t, env) {

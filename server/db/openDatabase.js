@@ -6,6 +6,8 @@ import { OperatorError } from '../OperatorError.js';
 
 export const SQLITE_FILE = 'planner.sqlite';
 
+// Inside the 20 seconds that the app waits, so that it hears the cause.
+const QUERY_TIMEOUT_MS = 15_000;
 const STATEMENTS_KEPT = 500;
 const LONGEST_STATEMENT_KEPT = 2000;
 
@@ -43,11 +45,29 @@ async function sqliteDialect({ databaseUrl, dataDir }) {
   return new SqliteDialect({ database });
 }
 
+/**
+ * pg keeps a connection whose query has timed out, and drops the rollback that waits behind that
+ * query. Whoever borrowed it next would be inside the old transaction, and would commit half of it.
+ */
+const endingOnTimeout = (Client) =>
+  class extends Client {
+    query(...args) {
+      return super.query(...args)?.catch((error) => {
+        if (error.message === 'Query read timeout') this.end();
+        throw error;
+      });
+    }
+  };
+
 async function postgresDialect(config) {
   const { default: pg } = await import('pg');
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
   pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ ...postgresOptions(config), query_timeout: 20_000 });
+  const pool = new pg.Pool({
+    ...postgresOptions(config),
+    query_timeout: QUERY_TIMEOUT_MS,
+    Client: endingOnTimeout(pg.Client),
+  });
   // Unheard, a dropped connection would end the process. The query that meets it reports it.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));

@@ -1,13 +1,22 @@
 import { AwsClient } from 'aws4fetch';
 import { refusal } from './messages.js';
 
-const TIMEOUT_MS = 20_000;
+const TIMEOUT_MS = 15_000;
+
+/** A Request stops following its signal once it is garbage collected, so the signal holds it. */
+class AbortableClient extends AwsClient {
+  async sign(input, init) {
+    const request = await super.sign(input, init);
+    init.signal.addEventListener('abort', () => request);
+    return request;
+  }
+}
 
 /** Objects in an S3-compatible bucket: `https://KEY:SECRET@host/bucket[/folder][?region=…]`. */
-export function s3Store(s3Url) {
+export function s3Store(s3Url, timeoutMs = TIMEOUT_MS) {
   const { origin, pathname, username, password, searchParams } = new URL(s3Url);
   const folder = origin + pathname.replace(/\/$/, '');
-  const client = new AwsClient({
+  const client = new AbortableClient({
     accessKeyId: decodeURIComponent(username),
     secretAccessKey: decodeURIComponent(password),
     service: 's3',
@@ -17,7 +26,7 @@ export function s3Store(s3Url) {
 
   async function send(method, name, body) {
     try {
-      const signal = AbortSignal.timeout(TIMEOUT_MS);
+      const signal = AbortSignal.timeout(timeoutMs);
       const response = await client.fetch(`${folder}/${name}`, { method, body, signal });
       const bytes = Buffer.from(await response.arrayBuffer());
       if (response.ok) return bytes;

@@ -46,3 +46,8 @@ export async function lastingStorage() {
   if (!TEST_DATABASE_URL) storage.env.DATABASE_URL = '';
   return storage;
 }
+
+/** Options for a test that runs only beside PostgreSQL or S3. */
+export const needs = (setting) => ({
+  skip: !process.env[setting] && `needs ${setting}: run it under .ci/with-services`,
+});
