@@ -19,17 +19,17 @@ export default async function mediaRoutes(app) {
     '/media',
     {
       bodyLimit: MAX_UPLOAD_BYTES,
-      preParsing: uploadQueue(),
+      preParsing: uploadQueue(MAX_UPLOAD_BYTES),
       decompress: false,
       config: perUser(3000),
       schema: {
         summary: 'Upload an image: the body is the bytes of a JPEG, PNG or WebP file',
-        querystring: z.object({ key: imageKey.optional() }),
+        querystring: z.object({ key: z.literal('').or(imageKey).optional() }),
         response: { 200: z.object({ key: imageKey, bytes: z.int() }) },
       },
     },
     async ({ user, query, body = Buffer.alloc(0) }) => {
-      const key = query.key ?? randomUUID();
+      const key = query.key || randomUUID();
       return { key, bytes: await storeUpload(app, user, key, body) };
     }
   );

@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
 import { noisyJpeg, plainPicture, smallJpeg } from '../testing/pictures.js';
 import { signUp } from '../testing/signUp.js';
 import { startTestServer } from '../testing/startTestServer.js';
+import { UPLOADS_IN_MEMORY } from './uploadQueue.js';
 
 const MB = 1_000_000;
 const server = await startTestServer();
@@ -121,4 +125,39 @@ test('uploads that hang up while they queue do not block later ones', async () =
   hangUp.abort();
   await Promise.allSettled(uploads);
   assert.equal((await account.post('/media', photo)).status, 200);
+});
+
+test('an empty key is no key', async () => {
+  const account = await signUp(server);
+  const { key } = (await account.post('/media?key=', await smallJpeg())).body;
+  assert.equal((await account.get(`/media/${key}`)).status, 200);
+});
+
+function openUpload(account, headers) {
+  const authorization = `Bearer ${account.token}`;
+  return request(`${server.url}/media`, { method: 'POST', headers: { authorization, ...headers } });
+}
+
+test('slow uploads hold up nobody else, and are stored when they finish', async () => {
+  const photo = await smallJpeg();
+  const slow = [];
+  while (slow.length < 3 * UPLOADS_IN_MEMORY) {
+    const upload = openUpload(await signUp(server), { expect: '100-continue' });
+    await once(upload, 'continue');
+    upload.write(photo.subarray(0, 100));
+    slow.push(upload);
+  }
+  assert.equal((await (await signUp(server)).post('/media', photo)).status, 200);
+  for (const upload of slow) {
+    const [answer] = await once(upload.end(photo.subarray(100)), 'response');
+    assert.equal(answer.resume().statusCode, 200);
+  }
+});
+
+test('an upload that does not state its length is refused once it is too large', async () => {
+  const upload = openUpload(await signUp(server));
+  upload.write(Buffer.alloc(12 * MB + 1));
+  const [answer] = await once(upload, 'response');
+  assert.deepEqual([answer.statusCode, (await json(answer)).code], [413, 'too_large']);
+  upload.destroy();
 });
