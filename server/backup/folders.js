@@ -1,23 +1,23 @@
 import { existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { SQLITE_FILE, usesPostgres } from '../db/openDatabase.js';
+import { requireExisting } from '../db/withDatabase.js';
 import { OperatorError } from '../OperatorError.js';
 import { renewEpoch } from '../sync/epoch.js';
 import { copyStorage } from './copyStorage.js';
 
 /** A backup is laid out just like a DATA_DIR: one SQLite file and a folder of images. */
 function existingFolder(folder) {
-  const dataDir = path.resolve(folder);
-  if (existsSync(path.join(dataDir, SQLITE_FILE))) return { dataDir };
-  throw new OperatorError(`${dataDir} holds no ${SQLITE_FILE}.`);
+  const storage = { dataDir: path.resolve(folder) };
+  requireExisting(storage);
+  return storage;
 }
 
 /** Copies the server's data, while it runs, to a new folder that appears only once it is whole. */
 export async function backUp(config, folder) {
   const destination = path.resolve(folder);
   if (existsSync(destination)) throw new OperatorError(`${destination} exists. Name a new folder.`);
-  if (!usesPostgres(config)) existingFolder(config.dataDir);
+  requireExisting(config);
   const partial = `${destination}.partial`;
   await rm(partial, { recursive: true, force: true });
   const counts = await copyStorage(config, { dataDir: partial });

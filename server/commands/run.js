@@ -1,7 +1,7 @@
 import { loadConfig } from '../config.js';
 import { OperatorError } from '../OperatorError.js';
 import { backUp, moveFrom, restore } from '../backup/folders.js';
-import { printReports } from './printReports.js';
+import { dismissReports, printReports, removeReported } from './reports.js';
 import { serve } from './serve.js';
 
 const copying = (copy) => async (config, folder) => {
@@ -20,6 +20,12 @@ const COMMANDS = {
     help: "Load a stopped server's DATA_DIR into DATABASE_URL and S3_URL",
   },
   reports: { action: printReports, help: 'List the profiles and comments that users reported' },
+  remove: {
+    action: removeReported,
+    takes: 'ID',
+    help: "Delete a reported comment, or clear a reported profile's name, bio, picture and links",
+  },
+  dismiss: { action: dismissReports, takes: 'ID', help: 'Close its reports and change nothing' },
 };
 
 const USAGE = [

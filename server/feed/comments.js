@@ -35,6 +35,19 @@ export async function addComment(trx, { id = randomUUID(), activityId, authorId,
 export async function deleteComment(trx, userId, id) {
   const { comment, activity } = await findComment(trx, userId, id);
   if (!canDeleteComment(comment, activity, userId)) throw refusal(403, 'not_your_comment');
+  await removeComment(trx, id);
+}
+
+/** Removes a comment, whoever wrote it. Resolves to whether there was one. */
+export async function removeComment(trx, id) {
+  const activity = await trx
+    .selectFrom('comment')
+    .innerJoin('activity', 'activity.id', 'comment.activityId')
+    .select(['activity.id', 'activity.actorId'])
+    .where('comment.id', '=', id)
+    .executeTakeFirst();
+  if (!activity) return false;
   await trx.deleteFrom('comment').where('id', '=', id).execute();
   await tellParticipants(trx, activity);
+  return true;
 }
