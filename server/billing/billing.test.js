@@ -172,6 +172,14 @@ test('a reviewer’s sandbox purchase counts, before the first release too', asy
   }
 });
 
+test('a lapsed account still works when Apple answers with another account’s subscription', async () => {
+  const lapsing = await subscriber('app_store', { days: 1 });
+  const other = await subscriber('app_store');
+  stores.appStore.set(lapsing.purchase.receipt, stores.appStore.get(other.purchase.receipt));
+  server.clock.advance(2 * DAY);
+  assert.deepEqual([await planOf(lapsing.account), await planOf(other.account)], ['free', 'pro']);
+});
+
 test('on Google Play a change of plan retires the old token, and cancelling keeps the paid days', async () => {
   const { account, purchase } = await subscriber('google_play', { days: 300 });
   const changed = sell('google_play', account, { state: 'CANCELED', replaces: purchase.receipt });

@@ -87,6 +87,17 @@ export const retirePurchase = (trx, purchase) =>
     .where(purchaseKey(purchase))
     .execute();
 
+/** A purchase stays with the account that made or claimed it, until that account is deleted. */
+export async function belongsToAnother(db, user, store, { receipt, accountId }) {
+  const claimed = await db
+    .selectFrom('purchase')
+    .select('userId')
+    .where(purchaseKey({ store, receipt }))
+    .executeTakeFirst();
+  const holderId = claimed?.userId ?? accountId;
+  return Boolean(holderId && holderId !== user.id && (await findUser(db, holderId)));
+}
+
 /** Asks the store about a receipt from a phone, and only then changes the plan. */
 export async function claimPurchase(app, user, { store, receipt }) {
   if (!app.stores[store]) throw refusal(400, 'store_not_set_up');
@@ -94,9 +105,7 @@ export async function claimPurchase(app, user, { store, receipt }) {
     throw refusal(503, 'store_unavailable', cause);
   });
   if (!found) throw refusal(400, 'unknown_purchase');
-  // A purchase names the account that made it, and can move only once that account is deleted.
-  const forAnother = found.accountId && found.accountId !== user.id;
-  if (forAnother && (await findUser(app.db, found.accountId))) throw refusal(409, 'purchase_taken');
+  if (await belongsToAnother(app.db, user, store, found)) throw refusal(409, 'purchase_taken');
 
   const plan = await app.db.transaction().execute(async (trx) => {
     const locked = await lockUser(trx, user.id);

@@ -2,6 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { findUser, lockUser } from '../me/users.js';
 import {
+  belongsToAnother,
   purchaseKey,
   recordPurchase,
   retirePurchase,
@@ -16,7 +17,10 @@ const SWEEP_BATCH = 100;
 async function askAbout(app, user, purchase) {
   try {
     const lookUp = app.stores[purchase.store];
-    return { purchase, found: lookUp ? await lookUp(purchase.receipt, user) : null };
+    const found = await lookUp?.(purchase.receipt, user);
+    // Apple answers with a customer's best subscription, which another account may have bought.
+    const isTheirs = found && !(await belongsToAnother(app.db, user, purchase.store, found));
+    return { purchase, found: isTheirs ? found : null };
   } catch (err) {
     app.log.warn({ err }, 'A store could not be asked about a subscription');
     return { purchase, unanswered: true };
