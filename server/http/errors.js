@@ -22,17 +22,8 @@ const DATABASE_AWAY_CODE =
 const DATABASE_AWAY_MESSAGE =
   /^(Connection terminated|timeout exceeded|Query read timeout)|not queryable/;
 
-function invalidInput([{ instancePath, message, keyword }]) {
-  const field = instancePath.slice(1).replaceAll('/', '.');
-  // zod's own wording does not say which field it means; a message written for users needs no help.
-  const isGeneric = keyword !== 'custom' && /^(Invalid|Too (big|small)|Unrecognized)/.test(message);
-  const text = field && isGeneric ? `${field}: ${message}` : message;
-  return new Refusal(400, 'invalid', text, { details: field ? { field } : {} });
-}
-
 function toRefusal(error) {
   if (error instanceof Refusal) return error;
-  if (error.validation) return invalidInput(error.validation);
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return refusal(error.statusCode, CODE_BY_STATUS[error.statusCode] ?? 'malformed');
   }

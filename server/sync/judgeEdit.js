@@ -1,4 +1,6 @@
+import { min } from 'date-fns/min';
 import { beats, sameContent, sameVersion, stampAfter, stampOf } from '../../core/sync/versions.js';
+import { isDone, withStatus } from '../../core/tasks.js';
 import { say } from './messages.js';
 import { accessProblem, exceedsProjectLimit, refuse, stateProblem } from './permissions.js';
 import { DELETED, LIVE, versionOf, WITH_PROJECT } from './records.js';
@@ -20,6 +22,11 @@ function withServerFields(batch, edit, stored) {
   if (edit.kind === 'project') {
     record.collaboratorIds = stored?.record.collaboratorIds ?? [];
     record.arrival = stored?.record.arrival ?? nextArrival(batch);
+  }
+  if (edit.kind === 'task' && !edit.bare && (edit.omitsCompletedAt || !isDone(record))) {
+    const completedAt = stored?.record.completedAt;
+    const finishedAt = min([record.updatedAt, batch.now]);
+    record.completedAt = withStatus({ completedAt }, record.status, finishedAt).completedAt;
   }
   return { ...edit, record };
 }

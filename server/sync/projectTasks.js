@@ -20,13 +20,13 @@ async function keysChangedSince(trx, userId, project) {
 /** Deletes the tasks of each project that the batch deleted, and brings back a restored one's. */
 export async function carryTasksAlong(trx, batch) {
   for (const { before, after: project } of batch.written()) {
-    if (project.kind !== 'project' || !before || before.state === project.state) continue;
+    if (project.kind !== 'project' || (before?.state ?? LIVE) === project.state) continue;
     const [from, to] = project.state === LIVE ? [WITH_PROJECT, LIVE] : [LIVE, WITH_PROJECT];
     const unseen = await keysChangedSince(trx, batch.actorId, project);
-    for (const { key } of await batch.load((query) => ofProject(query, project.projectId))) {
-      const task = batch.get(key);
+    await batch.load((query) => ofProject(query, project.projectId));
+    for (const task of batch.all('task', project.ownerId)) {
       if (task.state !== from || task.projectId !== project.projectId) continue;
-      const overtaken = to !== LIVE && unseen.has(key) && task.deviceId !== batch.deviceId;
+      const overtaken = to !== LIVE && unseen.has(task.key) && task.deviceId !== batch.deviceId;
       if (overtaken) reportReplaced(batch, task);
       batch.put({ ...task, state: to });
     }

@@ -30,12 +30,19 @@ const toLifecycleChange = ({ before, after }) => ({
   deleted: after.state !== LIVE,
 });
 
+/** A bare marker can delete only what is stored, so it waits for the edit that creates its record. */
+function inJudgingOrder(batch, edits) {
+  const waits = ({ bare, key }) => bare && !batch.get(key);
+  return [...inSendingOrder(edits.filter((edit) => !waits(edit))), ...edits.filter(waits)];
+}
+
 async function writeBatch(app, trx, context, edits) {
   const batch = await openBatch(trx, context, edits);
   // The account was deleted while this request waited for the lock.
   if (!batch.limitsOf(batch.actorId))
     throw new Refusal(401, 'account_deleted', say('account_deleted'));
-  for (const edit of inSendingOrder(edits)) Object.assign(edit.result, judgeEdit(batch, edit));
+  for (const edit of inJudgingOrder(batch, edits))
+    Object.assign(edit.result, judgeEdit(batch, edit));
   await carryTasksAlong(trx, batch);
 
   const written = batch.written();

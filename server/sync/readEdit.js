@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { instant } from '../../core/records/fields.js';
 import { KINDS, quickSchemaOf, RECORD_SCHEMAS } from '../../core/records/kinds.js';
+import { checkInput } from '../http/checkInput.js';
 import { cursorSchema } from './cursor.js';
 import { say } from './messages.js';
 
@@ -14,8 +15,6 @@ const MARKER_SCHEMAS = Object.fromEntries(
   KINDS.map((kind) => [kind, RECORD_SCHEMAS[kind].pick({ id: true, updatedAt: true })])
 );
 
-const describe = ({ issues: [issue] }) => `${issue.path.join('.') || 'record'}: ${issue.message}`;
-
 /**
  * Checks one edit by itself, so that a bad one does not hold up its batch. Returns the edit, or
  * `{ problem }`. A deletion may be a bare marker: an id and a stamp.
@@ -23,14 +22,18 @@ const describe = ({ issues: [issue] }) => `${issue.path.join('.') || 'record'}: 
 export function readEdit(given) {
   const { kind } = given;
   if (!KINDS.includes(kind)) return { problem: say('unknown_kind') };
-  const outer = envelope.safeParse(given);
-  if (!outer.success) return { problem: describe(outer.error) };
-  const { baseUpdatedAt, baseCursor } = outer.data;
-  const deleted = outer.data.deleted ?? false;
+  const outer = checkInput(envelope, given, 'edit');
+  if (outer.problem) return { problem: outer.problem.named };
+  const { baseUpdatedAt, baseCursor } = outer.value;
+  const deleted = outer.value.deleted ?? false;
 
-  const whole = quickSchemaOf(kind).safeParse(given.record);
-  const bare = !whole.success && deleted;
-  const parsed = bare ? MARKER_SCHEMAS[kind].safeParse(given.record) : whole;
-  if (!parsed.success) return { problem: describe(parsed.error) };
-  return { kind, record: parsed.data, deleted, bare, baseUpdatedAt, baseCursor };
+  const whole = checkInput(quickSchemaOf(kind), given.record, 'record');
+  const bare = Boolean(whole.problem) && deleted;
+  const { value: record, problem } = bare
+    ? checkInput(MARKER_SCHEMAS[kind], given.record, 'record')
+    : whole;
+  if (problem) return { problem: problem.named };
+  // An imported task says null, because nobody knows when it was finished.
+  const omitsCompletedAt = given.record.completedAt === undefined;
+  return { kind, record, deleted, bare, omitsCompletedAt, baseUpdatedAt, baseCursor };
 }
