@@ -83,6 +83,8 @@ test('the shopping list works with no signal, and is shared as text', async ({ p
   await button('Save').click();
   await tick('Rivets').click();
   await expect(text('2 things to buy')).toBeVisible();
+  await expect(button('Fix the price of Rivets')).toBeVisible();
+  await screenshot(page, 'shopping-bought');
 
   await button('Share list').click();
   await expect(text('ready to paste')).toBeVisible();

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { palettes } from '../core/theme/palette.js';
 import { controls } from './planning/controls.js';
 import { NOW, wardrobe } from './planning/wardrobe.js';
@@ -226,3 +227,57 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     await expect(controls(page).card('Hem')).toContainText('Feb 14');
   });
 }
+
+test('a double tap presses nothing new, and a form holds the keyboard and its typing', async ({
+  page,
+}) => {
+  const { button, card, field, heading } = controls(page);
+  await openCostume(page, { tasks: ['Wig', 'Gown', 'Shoes'] });
+  await button('Archive').dblclick();
+  await button('Unarchive').click();
+  await button('Status of Gown: To Make').dblclick();
+  await button('To Make (current)').click();
+
+  await card('Wig').click();
+  await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
+  await field('Cost').fill('77');
+  const question = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await question).dismiss();
+  await page.keyboard.press('Escape');
+  await button('Discard').click();
+  await expect(heading('Edit task')).toBeHidden();
+});
+
+test('a cover and task images are still on the device after a restart', async ({ page }) => {
+  const { button, card } = controls(page);
+  const create = { width: 60, height: 40, channels: 3, background: 'pink' };
+  const photo = {
+    name: 'wig.png',
+    mimeType: 'image/png',
+    buffer: await sharp({ create }).png().toBuffer(),
+  };
+  async function addPhotos(label, count) {
+    await button(`Add a photo: ${label}`).click();
+    const chooser = page.waitForEvent('filechooser');
+    await button('Choose from library').click();
+    await (await chooser).setFiles(Array(count).fill(photo));
+    await expect(page.getByRole('dialog').locator('img')).toHaveCount(count);
+  }
+
+  await openCostume(page, { tasks: ['Wig'] });
+  await button('Edit project').click();
+  await addPhotos('Cover image', 1);
+  await button('Save').click();
+  await card('Wig').click();
+  await button('Notes, images and more').click();
+  await addPhotos('Images', 6);
+  await expect(button('Add a photo: Images')).toBeHidden();
+  await button('Save').click();
+  await expect(button('Undo')).toBeVisible();
+
+  await page.reload();
+  await expect(page.locator('img').filter({ visible: true })).toHaveJSProperty('naturalWidth', 60);
+  await card('Wig').click();
+  await expect(page.getByRole('dialog').locator('img')).toHaveCount(6);
+});

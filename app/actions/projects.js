@@ -2,7 +2,8 @@ import { copyBuild } from '../../core/planning/copies';
 import { starterTasks } from '../../core/planning/starters';
 import { MAX_LENGTH } from '../../core/records/schemas';
 import { ask } from '../components/ui/dialogs';
-import { hideToast, showToast, showUndo } from '../components/ui/toasts';
+import { holdOffTaps } from '../components/ui/holdOffTaps';
+import { hideToast, showToast, showUndo, undoing } from '../components/ui/toasts';
 import { newId } from '../device/ids';
 import { navigationRef } from '../navigation/navigationRef';
 import { buildOf, hasRoomForProject } from '../store/builds';
@@ -15,6 +16,11 @@ const projectEdit = (record) => ({ kind: 'project', record });
 export function openProject({ id }) {
   hideToast();
   navigationRef.navigate('ProjectDetail', { projectId: id });
+}
+
+export function editProject({ id }) {
+  hideToast();
+  navigationRef.navigate('ProjectEdit', { projectId: id });
 }
 
 export const explainProjectLimit = () => navigationRef.navigate('Paywall', { reason: 'projects' });
@@ -31,9 +37,9 @@ function starterEdits(projectId, starterIds) {
   );
 }
 
-function announce(project) {
+function announce(project, ...more) {
   const open = { title: t('project.open'), onPress: () => openProject(project) };
-  showToast(t('project.created'), open);
+  showToast(t('project.created'), open, ...more);
 }
 
 export function createProject(fields, starterIds) {
@@ -59,12 +65,13 @@ export function duplicateProject({ id, character }) {
     const name = t('project.copyName', { character });
     const fits = name.length <= MAX_LENGTH.character;
     const { project, tasks } = copyBuild(buildOf(id), fits ? name : character, newId);
-    stash.save([projectEdit(project), ...tasks.map(taskEdit)]);
-    announce(project);
+    const { undo } = stash.save([projectEdit(project), ...tasks.map(taskEdit)]);
+    announce(project, undoing(undo));
   });
 }
 
 function setArchived(project, archived) {
+  holdOffTaps();
   const { undo } = stash.save([projectEdit({ ...project, archived })]);
   showUndo(
     t(archived ? 'project.wasArchived' : 'project.wasUnarchived', { character: project.character }),

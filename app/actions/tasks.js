@@ -20,12 +20,15 @@ export function openTask({ id }) {
   navigationRef.navigate('TaskEdit', { taskId: id });
 }
 
-export function addTask(projectId, fields) {
+export function addTasks(projectId, typed) {
   const now = new Date();
-  const task = { ...fields, id: newId(), projectId, createdAt: now.toISOString() };
+  const tasks = typed.map((fields, index) => {
+    const createdAt = new Date(now.getTime() + index).toISOString();
+    return withStatus({ ...fields, id: newId(), projectId, createdAt }, fields.status, now);
+  });
   settle();
-  stash.save([taskEdit(withStatus(task, task.status, now))]);
-  return task;
+  stash.save(tasks.map(taskEdit));
+  return tasks;
 }
 
 /** `more` are further buttons for the toast, beside Undo. */

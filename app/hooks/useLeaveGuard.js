@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { ask } from '../components/ui/dialogs';
+import { askBeforeClosing } from '../device/unsavedWork';
 import { t } from '../utils/i18n';
 
 export const askToDiscard = () =>
@@ -16,6 +17,7 @@ export const askToDiscard = () =>
 export function useLeaveGuard(hasTyping) {
   const navigation = useNavigation();
   const leaving = useRef(false);
+  useEffect(() => (hasTyping ? askBeforeClosing() : undefined), [hasTyping]);
   usePreventRemove(hasTyping, async ({ data }) => {
     if (leaving.current || (await askToDiscard())) navigation.dispatch(data.action);
   });

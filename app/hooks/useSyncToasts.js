@@ -5,6 +5,7 @@ import { countNotSaved, listNotSaved } from '../data/sync/notSaved.js';
 import { navigationRef } from '../navigation/navigationRef';
 import { stash } from '../store/stash';
 import { t } from '../utils/i18n';
+import { useStorageGuard } from './useStorageGuard';
 
 const review = () => ({
   title: t('sync.review'),
@@ -64,4 +65,5 @@ function watchStorage() {
 export function useSyncToasts() {
   useEffect(() => watchNotSaved(), []);
   useEffect(() => watchStorage(), []);
+  useStorageGuard();
 }

@@ -3,6 +3,7 @@ import { CountDot } from '../components/ui/Badge';
 import { Icon } from '../components/ui/Icon';
 import { Tap } from '../components/ui/Tap';
 import { Text } from '../components/ui/Text';
+import { useInvitations } from '../hooks/useEvents';
 import { useFriends } from '../hooks/useFriends';
 import { t } from '../utils/i18n';
 
@@ -15,7 +16,7 @@ const ICONS = {
 };
 
 export function TabBar({ state, navigation, insets }) {
-  const waiting = { Friends: useFriends().circle.incoming.length };
+  const waiting = { Friends: useFriends().circle.incoming.length, Events: useInvitations().length };
   return (
     <View
       role="tablist"

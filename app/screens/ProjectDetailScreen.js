@@ -5,7 +5,6 @@ import { BuildHeader } from '../components/Project/BuildHeader';
 import { BuildHero } from '../components/Project/BuildHero';
 import { CountedHeading, PieceHeading } from '../components/Project/GroupHeading';
 import { NoTasks } from '../components/Project/NoTasks';
-import { ReadOnlyNotice } from '../components/Project/ReadOnlyNotice';
 import { TaskToolbar } from '../components/Project/TaskToolbar';
 import { ReferenceStrip } from '../components/Reference/ReferenceStrip';
 import { AddTaskBar } from '../components/Task/AddTaskBar';
@@ -58,7 +57,7 @@ function BuildPage({ build }) {
   return (
     <Screen
       header={<BuildHeader build={build} readOnly={readOnly} />}
-      footer={!readOnly && <AddTaskBar project={project} onAdded={showAdded} />}>
+      footer={<AddTaskBar project={project} readOnlyReason={reason} onAdded={showAdded} />}>
       <List
         ref={listRef}
         data={rows}
@@ -68,7 +67,6 @@ function BuildPage({ build }) {
         underButton
         ListHeaderComponent={
           <View className="gap-3">
-            <ReadOnlyNotice reason={reason} />
             <BuildHero projectId={project.id} />
             <BuildActions project={project} readOnly={readOnly} />
             <ReferenceStrip projectId={project.id} readOnly={readOnly} />

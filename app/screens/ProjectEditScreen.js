@@ -43,10 +43,10 @@ function CoverField({ value, onChange }) {
 
 function ProjectSheet({ project, navigation }) {
   const isNew = !project.id;
-  const [starterIds, setStarterIds] = useState([]);
   const stored = { stored: project.budget, storedCurrency: project.currency, locale };
-  const { form, submit, leave } = useRecordForm(projectAsTyped(project, locale), ({ currency }) =>
-    projectForm({ ...stored, currency })
+  const { form, submit, leave } = useRecordForm(
+    { ...projectAsTyped(project, locale), starterIds: [] },
+    ({ currency }) => projectForm({ ...stored, currency })
   );
   const { control } = form;
   const currency = useWatch({ control, name: 'currency' });
@@ -54,7 +54,7 @@ function ProjectSheet({ project, navigation }) {
   const create = submit((values) =>
     withRoom(() => {
       leave();
-      createProject(values, starterIds);
+      createProject(values, form.getValues('starterIds'));
     })
   );
   const change = submit((_, changes) => {
@@ -97,7 +97,7 @@ function ProjectSheet({ project, navigation }) {
         <Notice tone="warn" text={t('project.notConverted', { currency })} />
       )}
       <Bound as={DateField} control={control} name="deadline" label={t('project.field.deadline')} />
-      {isNew && <StarterChips value={starterIds} onChange={setStarterIds} />}
+      {isNew && <Bound as={StarterChips} control={control} name="starterIds" />}
       <Bound as={CoverField} control={control} name="coverKey" />
     </SheetScreen>
   );

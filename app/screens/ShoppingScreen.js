@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
-import { shoppingOf } from '../../core/planning/shopping';
+import { useMemo, useState } from 'react';
+import { boughtSince, shoppingOf } from '../../core/planning/shopping';
 import { summarize } from '../../core/progress';
 import { CountedHeading } from '../components/Project/GroupHeading';
 import { ShoppingRow } from '../components/Shopping/ShoppingRow';
@@ -15,17 +15,28 @@ import { shareText } from '../device/share';
 import { useSettled } from '../hooks/useSettled';
 import { goToTab } from '../navigation/navigationRef';
 import { activeBuilds } from '../store/builds';
+import { stash } from '../store/stash';
 import { syncNow } from '../store/sync';
 import { t } from '../utils/i18n';
 import { shoppingText, totalsText } from '../utils/shoppingText';
 
+const taskRow = (task) => ({ id: task.id, type: 'task', task });
+
 const rowsOf = ({ project, tasks }) => [
   { id: project.id, type: 'heading', project, summary: summarize(tasks) },
-  ...tasks.map((task) => ({ id: task.id, type: 'task', task })),
+  ...tasks.map(taskRow),
 ];
 
-function drawRow({ item: { task, project, summary } }) {
+// They stay at the foot of the list, so that their prices can be corrected from the receipt.
+function boughtRows(atFirst) {
+  const tasks = boughtSince(atFirst, (id) => stash.get('task', id));
+  if (tasks.length === 0) return [];
+  return [{ id: 'bought', type: 'heading', count: tasks.length }, ...tasks.map(taskRow)];
+}
+
+function drawRow({ item: { task, project, summary, count } }) {
   if (task) return <ShoppingRow task={task} />;
+  if (!project) return <CountedHeading title={t('shopping.justBought')} count={count} />;
   const { character, currency } = project;
   return (
     <CountedHeading
@@ -57,13 +68,19 @@ function Total({ shopping }) {
 export function ShoppingScreen() {
   const builds = useSettled(activeBuilds);
   const shopping = useMemo(() => shoppingOf(builds), [builds]);
-  const rows = useMemo(() => shopping.flatMap(rowsOf), [shopping]);
+  const [atFirst] = useState(shopping);
+  const rows = useMemo(
+    () => [...shopping.flatMap(rowsOf), ...boughtRows(atFirst)],
+    [shopping, atFirst]
+  );
   const share = async () => {
     if ((await shareText(shoppingText(shopping))) === 'copied') showToast(t('shopping.copied'));
   };
   const header = (
     <Header title={t('shopping.title')}>
-      {rows.length > 0 && <IconButton icon="share-2" label={t('shopping.share')} onPress={share} />}
+      {shopping.length > 0 && (
+        <IconButton icon="share-2" label={t('shopping.share')} onPress={share} />
+      )}
     </Header>
   );
   return (
@@ -73,7 +90,7 @@ export function ShoppingScreen() {
         renderItem={drawRow}
         getItemType={typeOfRow}
         onRefresh={syncNow}
-        ListHeaderComponent={rows.length > 0 ? <Total shopping={shopping} /> : null}
+        ListHeaderComponent={shopping.length > 0 ? <Total shopping={shopping} /> : null}
         ListEmptyComponent={
           <EmptyState
             mood="cheering"

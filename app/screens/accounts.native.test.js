@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import * as passkeys from 'react-native-passkeys';
 import { createHttp } from '../data/http';
@@ -29,7 +29,8 @@ test('from a reinstall through sign-in and a trial to signing out', async () => 
   const email = newEmail();
   await user.paste(screen.getByLabelText('Email'), email);
   await user.press(await button('Send code'));
-  await user.type(await screen.findByLabelText('Code'), await codeFor(email), { skipBlur: true });
+  const codeField = await screen.findByLabelText('Code');
+  fireEvent.changeText(codeField, await codeFor(email));
   await screen.findByRole('tab', { name: 'Home' });
   const token = await storedToken();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());

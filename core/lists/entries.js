@@ -41,7 +41,7 @@ function readEntry(line, options) {
 }
 
 /** "Wig $30, boots $45, contacts $20" is three tasks. */
-function readEntries(line, options) {
+export function readEntries(line, options) {
   const whole = readEntry(line, options);
   const isCrowded = whole.price?.code === 'several_amounts' || whole.isTooLong;
   if (!isCrowded || line.source.length > MAX_SPLIT_LENGTH) return [whole];

@@ -91,9 +91,11 @@ export function readLineParts(line, options) {
   return { task, price, working, text, isPriced, hasStatus: Boolean(status), ...markup };
 }
 
+export const problemOf = ({ task, price }) => (price?.code ? price : textProblems(task)[0]);
+
 /** "Contacts $22" → a task to buy. A line that cannot be read for sure has a `message`. */
 export function readTaskLine(line, options) {
   const { task, price } = readLineParts(line, options);
-  const problem = price?.code ? price : textProblems(task)[0];
+  const problem = problemOf({ task, price });
   return problem ? { ...task, code: problem.code, message: problem.message } : task;
 }

@@ -2,19 +2,23 @@ import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { openProject } from '../../actions/projects';
+import { StoredImage } from '../Picture/StoredImage';
 import { DeadlineBadge } from '../Project/DeadlineBadge';
 import { ProgressDial } from '../Project/ProgressDial';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
+const COVER = { width: 60, alignSelf: 'stretch', borderRadius: 12 };
+
 const BuildTile = memo(function BuildTile({ build }) {
-  const { character, series } = build.project;
+  const { character, series, coverKey } = build.project;
   return (
     <Card
       small
-      className="mr-2.5 min-h-[105px] w-[230px] grow flex-row items-center gap-2 pl-4"
+      className={`mr-2.5 min-h-[105px] grow flex-row items-center gap-2 ${coverKey ? 'w-[298px]' : 'w-[230px]'}`}
       onPress={() => openProject(build.project)}>
-      <View className="flex-1 gap-1.5">
+      {Boolean(coverKey) && <StoredImage imageKey={coverKey} thumb style={COVER} />}
+      <View className="flex-1 gap-1.5 pl-1">
         <View>
           <Text variant="name" numberOfLines={1}>
             {character}

@@ -11,7 +11,9 @@ export function MascotBubble({ builds }) {
     <View className="flex-row items-end gap-1">
       <Mascot mood={mood} size={76} />
       <View className="mb-2 min-h-16 flex-1 justify-center rounded-row rounded-bl-sm border border-line bg-soft px-3.5 py-2.5">
-        <Text variant="small">{t(`home.mascot.${line}`, facts)}</Text>
+        <Text variant="small" dir="ltr">
+          {t(`home.mascot.${line}`, facts)}
+        </Text>
       </View>
     </View>
   );

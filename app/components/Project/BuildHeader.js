@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { deleteProject, duplicateProject } from '../../actions/projects';
+import { deleteProject, duplicateProject, editProject } from '../../actions/projects';
 import { useCsvExport } from '../../hooks/useCsvExport';
 import { useToday } from '../../hooks/useToday';
 import { isOwn } from '../../store/builds';
@@ -41,11 +41,7 @@ export function BuildHeader({ build, readOnly }) {
       title={project.character}
       subtitle={[deadline?.text, project.series].filter(Boolean).join(' · ')}>
       {isOwn(project) && !readOnly && (
-        <IconButton
-          icon="edit-2"
-          label={t('project.edit')}
-          onPress={() => navigation.navigate('ProjectEdit', { projectId: project.id })}
-        />
+        <IconButton icon="edit-2" label={t('project.edit')} onPress={() => editProject(project)} />
       )}
       <IconButton icon="more-horizontal" label={t('common.more')} onPress={showMore} />
     </Header>

@@ -1,6 +1,6 @@
 import { StoredImage } from '../Picture/StoredImage';
 
-const BANNER = { height: 120, borderRadius: 16, marginBottom: 12 };
+const BANNER = { height: 96, borderRadius: 16, marginBottom: 12 };
 
 export const Cover = ({ project }) =>
   project.coverKey && <StoredImage imageKey={project.coverKey} thumb style={BANNER} />;

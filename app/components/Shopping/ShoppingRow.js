@@ -2,7 +2,7 @@ import { openURL } from 'expo-linking';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { toMils } from '../../../core/money/mils';
-import { isDone } from '../../../core/tasks';
+import { isDone, isPaid } from '../../../core/tasks';
 import { setStatus } from '../../actions/tasks';
 import { useLiveTask } from '../../hooks/useLiveTask';
 import { useToday } from '../../hooks/useToday';
@@ -21,7 +21,11 @@ export const ShoppingRow = memo(function ShoppingRow({ task: listed }) {
   const { currency } = project;
   const { title } = task;
   const mils = toMils(task.cost);
-  const facts = [task.piece, task.dueDate && nearDay(task.dueDate, today)].filter(Boolean);
+  const facts = [
+    task.piece,
+    task.dueDate && nearDay(task.dueDate, today),
+    readOnly && t('project.readOnly'),
+  ].filter(Boolean);
 
   const fixPrice = {
     title: t('shopping.fixPrice'),
@@ -30,7 +34,15 @@ export const ShoppingRow = memo(function ShoppingRow({ task: listed }) {
   const buy = (_, status) => setStatus(task, status, fixPrice);
   const buttons = (
     <View className="flex-row items-center pr-1.5">
-      {Boolean(task.link) && (
+      {isPaid(listed) && (
+        <IconButton
+          kind="plain"
+          icon="tag"
+          label={t('shopping.fixPriceOf', { title })}
+          onPress={fixPrice.onPress}
+        />
+      )}
+      {Boolean(task.link) && !isPaid(listed) && (
         <IconButton
           kind="plain"
           role="link"
@@ -44,7 +56,9 @@ export const ShoppingRow = memo(function ShoppingRow({ task: listed }) {
           kind={task.status === 'ordered' ? 'primary' : 'outline'}
           icon="truck"
           label={t('shopping.markOrdered', { title })}
-          onPress={() => buy(task, 'ordered')}
+          onPress={() =>
+            task.status === 'ordered' ? setStatus(task, 'to_buy') : buy(task, 'ordered')
+          }
         />
       )}
     </View>

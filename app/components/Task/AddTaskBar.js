@@ -1,35 +1,56 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { readTaskLine } from '../../../core/lists/readTaskLine';
+import { readTyped } from '../../../core/lists/readTyped';
 import { toMils } from '../../../core/money/mils';
-import { addTask } from '../../actions/tasks';
+import { addTasks } from '../../actions/tasks';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { locale, money, shortMoney } from '../../utils/format';
+import { useToday } from '../../hooks/useToday';
+import { locale, money, shortDay, shortMoney } from '../../utils/format';
 import { t } from '../../utils/i18n';
+import { ReadOnlyNotice } from '../Project/ReadOnlyNotice';
+import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
 
+/** What was understood besides the name, shown before Enter is pressed. */
+function Understood({ tasks, currency, today }) {
+  const factsOf = ({ cost, dueDate }) =>
+    [toMils(cost) > 0 && money(toMils(cost), currency), dueDate && shortDay(dueDate, today)].filter(
+      Boolean
+    );
+  return tasks
+    .filter((task) => factsOf(task).length > 0)
+    .slice(0, 3)
+    .map((task, index) => (
+      <Text key={index} variant="small" tone="quiet" numberOfLines={1}>
+        {[task.title, ...factsOf(task)].join(' · ')}
+      </Text>
+    ));
+}
+
 /** Type and press Enter. The keyboard stays up for the next task. */
-export function AddTaskBar({ project, onAdded }) {
+export function AddTaskBar({ project, readOnlyReason, onAdded }) {
+  const { currency } = project;
   const input = useRef(null);
+  const today = useToday();
   const [text, setText] = useState('');
   const [problem, setProblem] = useState(null);
-  const line = text.trim() ? readTaskLine(text, { currency: project.currency, locale }) : null;
-  const mils = line && !line.message ? toMils(line.cost) : 0;
-  useLeaveGuard(Boolean(line));
+  const hasText = Boolean(text.trim());
+  const { tasks, message, ifPriced } = hasText ? readTyped(text, { currency, locale, today }) : {};
+  useLeaveGuard(hasText);
+  if (readOnlyReason) return <ReadOnlyNotice reason={readOnlyReason} />;
 
   const type = (typed) => {
     setText(typed);
     setProblem(null);
   };
-  const submit = () => {
+  const add = (chosen) => {
     input.current.focus();
-    if (!line) return;
-    if (line.message) return setProblem(line.message);
-    onAdded(addTask(project.id, line));
-    setText('');
+    if (!chosen) return setProblem(message);
+    onAdded(addTasks(project.id, chosen).at(-1));
+    type('');
   };
 
   return (
@@ -39,10 +60,15 @@ export function AddTaskBar({ project, onAdded }) {
           {problem}
         </Text>
       )}
-      {mils > 0 && (
-        <Text variant="small" tone="quiet" numberOfLines={1}>
-          {t('task.willAdd', { title: line.title, cost: money(mils, project.currency) })}
-        </Text>
+      {tasks && <Understood tasks={tasks} currency={currency} today={today} />}
+      {ifPriced && (
+        <View className="-my-1 flex-row">
+          <Chip
+            icon="tag"
+            title={t('task.addWithCost', { cost: money(toMils(ifPriced.cost), currency) })}
+            onPress={() => add([ifPriced])}
+          />
+        </View>
       )}
       <View className="-mr-0.5 flex-row items-center gap-2">
         <View className="flex-1 flex-row items-center gap-2 rounded-control bg-chip pl-3.5">
@@ -50,17 +76,22 @@ export function AddTaskBar({ project, onAdded }) {
           <Input
             ref={input}
             aria-label={t('task.add')}
-            placeholder={t('task.addExample', { price: shortMoney(22_000, project.currency) })}
+            placeholder={t('task.addExample', { price: shortMoney(22_000, currency) })}
             value={text}
             onChangeText={type}
-            onSubmitEditing={submit}
+            onSubmitEditing={() => add(tasks)}
             submitBehavior="submit"
             blurOnSubmit={false}
             enterKeyHint="enter"
             className="min-h-12 flex-1 pr-2"
           />
         </View>
-        <IconButton kind="primary" icon="arrow-up" label={t('task.addButton')} onPress={submit} />
+        <IconButton
+          kind="primary"
+          icon="arrow-up"
+          label={t('task.addButton')}
+          onPress={() => add(tasks)}
+        />
       </View>
     </>
   );

@@ -28,6 +28,7 @@ const DOT = ' · ';
 
 function FactLine({ task, project, place }) {
   const due = dueFact(task, project, useToday());
+  const attachment = task.imageKeys?.length > 0 ? 'image' : task.notes && 'file-text';
   return (
     <View className="flex-row gap-1">
       <View className="pt-[3px]">
@@ -49,13 +50,18 @@ function FactLine({ task, project, place }) {
           {`· ${place}`}
         </Text>
       )}
+      {Boolean(attachment) && (
+        <View className="pl-0.5 pt-[3px]">
+          <Icon name={attachment} size={13} tone="quiet" />
+        </View>
+      )}
     </View>
   );
 }
 
 /** A row's quiet lines: the type, when it is due, where it belongs, and who is on it. */
 export function TaskFacts({ task, project, place }) {
-  const assigneeId = isShared(project) && assigneeIdOf(task, project);
+  const assigneeId = task.assigneeId && isShared(project) && assigneeIdOf(task, project);
   return (
     <>
       <FactLine task={task} project={project} place={place} />

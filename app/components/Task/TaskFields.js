@@ -18,6 +18,8 @@ import { AmountField } from './AmountField';
 
 const MAX_SUGGESTIONS = 8;
 const REMINDER_MINUTES = [null, 0, 60, 1440, 2880, 10080];
+const FITS_ON_A_LINE = 32;
+const WRAPPING = { multiline: true, blurOnSubmit: true, submitBehavior: 'blurAndSubmit' };
 const DIRTY = { shouldDirty: true };
 
 export const typeOptions = () =>
@@ -97,11 +99,12 @@ function DueFields({ form, project, readOnly }) {
 /** The fields that most tasks use. */
 export function TaskFields({ form, project, reading, readOnly, onSubmit }) {
   const { control } = form;
+  const isLong = form.formState.defaultValues.title.length > FITS_ON_A_LINE;
   const chips = { as: ChipGroup, control, disabled: readOnly };
   const text = { control, readOnly, onSubmitEditing: onSubmit };
   return (
     <>
-      <FormText {...text} name="title" label={t('task.field.title')} />
+      <FormText {...text} name="title" label={t('task.field.title')} {...(isLong && WRAPPING)} />
       <Bound
         {...chips}
         name="status"

@@ -21,7 +21,11 @@ function CostAndStatus({ task, currency, readOnly }) {
       disabled={readOnly}
       className="max-w-[40%] items-end justify-center gap-0.5 py-2 pl-2 pr-3"
       onPress={() => chooseStatus(task)}>
-      {cost && <Text variant="smallStrong">{cost}</Text>}
+      {cost && (
+        <Text variant="smallStrong" className="max-w-full text-right">
+          {cost}
+        </Text>
+      )}
       <View className="max-w-full flex-row items-center gap-0.5 rounded-badge bg-soft px-2 py-0.5">
         <Text variant="tiny" tone="quiet" className="shrink">
           {status}

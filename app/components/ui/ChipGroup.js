@@ -15,16 +15,18 @@ export function ChipGroup({ label, options, value, onChange, multiple, disabled,
         role={multiple ? 'group' : 'radiogroup'}
         aria-label={label}
         className="-my-1 flex-row flex-wrap gap-x-2">
-        {options.map(({ value: option, ...chip }) => (
-          <Chip
-            key={String(option)}
-            role={multiple ? 'checkbox' : 'radio'}
-            selected={isChosen(option)}
-            disabled={disabled}
-            onPress={() => choose(option)}
-            {...chip}
-          />
-        ))}
+        {options
+          .filter((option) => !disabled || isChosen(option.value))
+          .map(({ value: option, ...chip }) => (
+            <Chip
+              key={String(option)}
+              role={multiple ? 'checkbox' : 'radio'}
+              selected={isChosen(option)}
+              disabled={disabled}
+              onPress={() => choose(option)}
+              {...chip}
+            />
+          ))}
       </View>
     </Field>
   );

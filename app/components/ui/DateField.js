@@ -8,7 +8,7 @@ import { IconButton } from './IconButton';
 export function DateField({ label, value, onChange, disabled, ...field }) {
   return (
     <Field label={label} {...field}>
-      <View className={`${fieldBox(field.error)} flex-row items-center`}>
+      <View className={`${fieldBox(field.error, disabled)} flex-row items-center`}>
         <DayInput label={label} value={value} onChange={onChange} disabled={disabled} />
         {Boolean(value) && !disabled && (
           <IconButton

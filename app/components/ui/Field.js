@@ -25,5 +25,5 @@ export function Field({ label, error, hint, className = '', children }) {
   );
 }
 
-export const fieldBox = (error) =>
-  `min-h-[52px] rounded-control border-thick bg-card px-3.5 ${error ? 'border-danger' : 'border-line'}`;
+export const fieldBox = (error, isFixed) =>
+  `min-h-[52px] rounded-control border-thick px-3.5 ${isFixed ? 'bg-chip' : 'bg-card'} ${error ? 'border-danger' : 'border-line'}`;

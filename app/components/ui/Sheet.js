@@ -1,16 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../utils/i18n';
+import { holdOffTaps } from './holdOffTaps';
 import { IconButton } from './IconButton';
 import { Rise } from './Motion';
 import { Overlay } from './Overlay';
+import { RouteOverlay } from './RouteOverlay';
 import { Text } from './Text';
 
 const AT_THE_FOOT = { flex: 1, justifyContent: 'flex-end' };
 
 function SheetFrame({ title, onClose, actions, footer, holdsList, children }) {
   const { top, bottom } = useSafeAreaInsets();
+  useLayoutEffect(() => {
+    holdOffTaps();
+    return holdOffTaps;
+  }, []);
   return (
     <KeyboardAvoidingView behavior="padding" style={[AT_THE_FOOT, { paddingTop: top + 24 }]}>
       <Pressable
@@ -57,9 +64,10 @@ export function Sheet(props) {
 /** The frame of a route that is listed with `sheet: true`. */
 export function SheetScreen(props) {
   const navigation = useNavigation();
+  const onClose = props.onClose ?? navigation.goBack;
   return (
-    <View role="dialog" aria-modal aria-label={props.title} className="flex-1">
-      <SheetFrame onClose={navigation.goBack} {...props} />
-    </View>
+    <RouteOverlay label={props.title} onClose={onClose}>
+      <SheetFrame {...props} onClose={onClose} />
+    </RouteOverlay>
   );
 }

@@ -9,7 +9,7 @@ export function TextField({ label, error, hint, className, ...input }) {
         aria-label={label}
         aria-invalid={Boolean(error)}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`${fieldBox(error)} py-3 focus:border-accent-ink ${input.multiline ? 'min-h-28' : ''}`}
+        className={`${fieldBox(error, input.readOnly)} py-3 focus:border-accent-ink ${input.multiline ? 'min-h-28' : ''}`}
         {...input}
       />
     </Field>

@@ -1,4 +1,5 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
@@ -91,14 +92,29 @@ const LAYOUTS = {
   ),
 };
 
+// The library lifts a toast above the keyboard only on iOS.
+function useAndroidKeyboardHeight() {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', (event) => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return height;
+}
+
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
+  const keyboard = useAndroidKeyboardHeight();
   return (
     <Toast
       config={LAYOUTS}
       type="planner"
       position="bottom"
-      bottomOffset={bottom + ABOVE_BARS}
+      bottomOffset={bottom + keyboard + ABOVE_BARS}
       keyboardOffset={0}
     />
   );

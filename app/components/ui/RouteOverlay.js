@@ -1,0 +1,10 @@
+import { View } from 'react-native';
+
+/** The navigator already draws a sheet's route above the rest, and handles Back. */
+export function RouteOverlay({ label, children }) {
+  return (
+    <View role="dialog" aria-modal aria-label={label} className="flex-1">
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export const DOUBLE_TAP_MS = 300;
