@@ -56,4 +56,4 @@ async function part(kind, project, userId, name) {
 }
 
 export const removeCollaborator = (project, userId, name) => part('remove', project, userId, name);
-export const leaveProject = (project) => part('leave', project, useSession.getState().user.id);
+export const stopCollaborating = (project) => part('leave', project, useSession.getState().user.id);

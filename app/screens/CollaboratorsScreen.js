@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { isShared } from '../../core/collaborators';
-import { chooseCollaborators, leaveProject } from '../actions/collaborators';
+import { chooseCollaborators, stopCollaborating } from '../actions/collaborators';
 import { MemberRow } from '../components/Collaborator/MemberRow';
 import { ReadOnlyNotice } from '../components/Project/ReadOnlyNotice';
 import { Button } from '../components/ui/Button';
@@ -40,7 +40,7 @@ function Members({ project, add }) {
           kind="danger"
           icon="log-out"
           title={t('collaborators.leave')}
-          onPress={() => leaveProject(project)}
+          onPress={() => stopCollaborating(project)}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import { toMils } from '../money/mils.js';
 import { addSummaries, percentOf, summarize } from '../progress.js';
 
-export const budgetOf = (project) => (project.budget === null ? null : toMils(project.budget));
+const budgetOf = (project) => (project.budget === null ? null : toMils(project.budget));
 
 /** How spending stands against a budget. Without one, nothing is ever over. */
 function standing({ spent, forecast }, budget) {

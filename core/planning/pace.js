@@ -1,7 +1,7 @@
 import { dayOf, daysBetween, dateOf, shiftDay } from '../days.js';
 import { summarize } from '../progress.js';
 
-export const RECENT_DAYS = 14;
+const RECENT_DAYS = 14;
 const WEEK = 7;
 
 // A task that arrived already done, from a list or the stash, says nothing about speed.

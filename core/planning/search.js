@@ -3,7 +3,7 @@ import { isDone } from '../tasks.js';
 import { fold } from './fold.js';
 
 const foldAll = (...texts) => fold(texts.filter(Boolean).join('\n'));
-const projectText = remember(({ character, series }) => foldAll(character, series));
+const buildName = remember(({ character, series }) => foldAll(character, series));
 const taskName = remember(({ title, piece }) => foldAll(title, piece));
 const taskNotes = remember(({ notes }) => fold(notes));
 
@@ -11,7 +11,7 @@ const wordsOf = (query) => fold(query).split(/\s+/).filter(Boolean);
 
 export function searchBuilds(builds, query) {
   const words = wordsOf(query);
-  return builds.filter(({ project }) => words.every((w) => projectText(project).includes(w)));
+  return builds.filter(({ project }) => words.every((w) => buildName(project).includes(w)));
 }
 
 /**
@@ -22,7 +22,7 @@ export function searchTasks(builds, query) {
   const words = wordsOf(query);
   const ranks = [[], [], [], []];
   for (const { project, tasks } of builds) {
-    const notInProject = words.filter((word) => !projectText(project).includes(word));
+    const notInProject = words.filter((word) => !buildName(project).includes(word));
     const wanted = notInProject.length > 0 ? notInProject : words;
     if (wanted.length === 0) continue;
     for (const task of tasks) {

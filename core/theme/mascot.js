@@ -26,8 +26,6 @@ const FACES = {
     sparkle(10, 30, 6),
 };
 
-export const MASCOT_MOODS = Object.keys(FACES);
-
 const NEEDLE =
   stroke('M101 74 112 30', '#8E9BA8', 3.2) + stroke('M110.4 36.4l.9-3.6', '#FFFFFF', 1.1);
 const LOOSE_THREAD =

@@ -1,7 +1,7 @@
 import { shiftDay } from '../../core/days.js';
 import { costume } from '../support/index.js';
 
-export const TODAY = '2027-01-06';
+const TODAY = '2027-01-06';
 export const NOW = new Date(`${TODAY}T18:00:00`);
 
 const inDays = (days) => shiftDay(TODAY, days);
