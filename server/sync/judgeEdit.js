@@ -15,6 +15,14 @@ function nextArrival(batch) {
   return 1 + projects.reduce((last, { record }) => Math.max(last, record.arrival), 0);
 }
 
+function withCompletedAt(batch, edit, stored) {
+  const { record } = edit;
+  if (isDone(record) ? !edit.omitsCompletedAt : record.completedAt === null) return edit;
+  const editedAt = min([record.updatedAt, batch.now]);
+  const { completedAt } = withStatus(stored?.record ?? {}, record.status, editedAt);
+  return { ...withFields(edit, { completedAt }), amended: true };
+}
+
 function withServerFields(batch, edit, stored) {
   const record = { ...(edit.bare && stored.record), ...edit.record };
   record.createdAt ??= stored?.record.createdAt ?? record.updatedAt;
@@ -23,12 +31,8 @@ function withServerFields(batch, edit, stored) {
     record.collaboratorIds = stored?.record.collaboratorIds ?? [];
     record.arrival = stored?.record.arrival ?? nextArrival(batch);
   }
-  if (edit.kind === 'task' && !edit.bare && (edit.omitsCompletedAt || !isDone(record))) {
-    const completedAt = stored?.record.completedAt;
-    const finishedAt = min([record.updatedAt, batch.now]);
-    record.completedAt = withStatus({ completedAt }, record.status, finishedAt).completedAt;
-  }
-  return { ...edit, record };
+  const next = { ...edit, record };
+  return edit.kind === 'task' && !edit.bare ? withCompletedAt(batch, next, stored) : next;
 }
 
 // The stamp comes from the edit alone, so a repeat of the edit gives this same version.
@@ -69,7 +73,7 @@ function store(batch, edit, stored) {
     editorId: batch.actorId,
     deviceId: batch.deviceId,
     wonTie: stored && stampOf(stored) === stampOf(edit) ? 1 : 0,
-    asSent: kind === 'task' && !edit.bare && !edit.restamped,
+    asSent: kind === 'task' && !edit.bare && !edit.amended,
   });
 }
 
@@ -93,7 +97,7 @@ export function judgeEdit(batch, given) {
   if (stampOf(edit) > batch.now.getTime() + MAX_STAMP_LEAD_MS) {
     if (held && sameContent(edit, held)) return { status: 200, ...held };
     const updatedAt = stampAfter(held?.record.updatedAt, batch.now);
-    edit = { ...withFields(edit, { updatedAt }), restamped: true };
+    edit = { ...withFields(edit, { updatedAt }), restamped: true, amended: true };
   }
   if (held && isRepeat(edit, held)) {
     return edit.kind === 'project' ? { status: 200, ...held } : { status: 200 };
@@ -104,7 +108,7 @@ export function judgeEdit(batch, given) {
   if (problem) return problem;
   if (exceedsProjectLimit(batch, edit)) return storeArchived(batch, edit, stored);
   store(batch, edit, stored);
-  return edit.restamped
+  return edit.amended
     ? { status: 200, record: edit.record, deleted: edit.deleted }
     : { status: 200 };
 }

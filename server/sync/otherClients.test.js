@@ -60,9 +60,13 @@ test('completedAt follows the status when it is left out or left behind', async 
     await push(account, [editOf('task', task, changes)]);
     return (await stored(account, task)).record.completedAt;
   };
-  await push(account, [edit('project', project), edit('task', task)]);
-  const completedAt = await completedAfter({ title: 'Styled wig' });
+  const [, result] = await push(account, [edit('project', project), edit('task', task)]);
+  const { completedAt } = result.record;
   assert.equal(completedAt, '2020-01-01T12:00:00.000Z');
+  const { cursor } = await pull(account);
+  assert.deepEqual(statuses(await push(account, [edit('task', task)])), [200]);
+  assert.deepEqual((await pull(account, cursor)).changes, []);
+  assert.equal(await completedAfter({ title: 'Styled wig' }), completedAt);
   assert.equal(await completedAfter({ status: 'to_make', completedAt }), null);
 });
 
