@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { readUser } from '../me/users.js';
 import { hash } from './hash.js';
+import { refusal } from './messages.js';
 
 // Some people plan for one convention a year, and should still be signed in for the next.
 const IDLE_DAYS = 400;
@@ -39,6 +40,12 @@ export async function userOfSession(db, token, now) {
       .execute();
   }
   return readUser(row);
+}
+
+/** For a request that has waited, since its token may have been revoked meanwhile. */
+export async function requireStillSignedIn(app, request) {
+  const user = await userOfSession(app.db, bearerOf(request), app.now());
+  if (!user) throw refusal(401, 'signed_out');
 }
 
 export const endSession = (db, token) =>

@@ -1,5 +1,5 @@
 import { withChangeLog } from './changeLog.js';
-import { lockOwners, recordKey, saveStored, selectStored } from './records.js';
+import { DELETED, lockOwners, recordKey, saveStored, selectStored } from './records.js';
 
 const findProject = async (trx, id) =>
   (await selectStored(trx, (query) => query.where('key', '=', recordKey('project', id))))[0];
@@ -26,6 +26,8 @@ async function setAccess(trx, { ownerId, projectId, userId }, isMember) {
     .selectFrom('record')
     .select('key')
     .where('projectId', '=', projectId)
+    // A deleted task keeps its content for undo, which is not for someone who joins later.
+    .$if(isMember, (query) => query.where('state', '!=', DELETED))
     .execute();
   await withChangeLog(trx, (log) => {
     for (const memberId of [ownerId, userId, ...others]) log.change(memberId, project.key);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { KINDS } from '../../core/records/kinds.js';
 import { MAX_EDITS, MAX_WAIT_SECONDS } from '../../core/sync/protocol.js';
+import { requireStillSignedIn } from '../auth/sessions.js';
 import { perUser } from '../http/perUser.js';
 import { cursorSchema } from './cursor.js';
 import { pageAsJson, readPage } from './pull.js';
@@ -70,6 +71,7 @@ async function waitForPage(app, request, reply) {
     try {
       const found = await readPage(app.db, userId, { since, senderId: request.query.senderId });
       if (hasNews(found) || Date.now() >= deadline || !(await watcher.woken)) return found;
+      await requireStillSignedIn(app, request);
       since = found.cursor;
     } finally {
       watcher.stop();
