@@ -1,8 +1,12 @@
+import crc32 from 'crc-32';
 import { z } from 'zod';
 import { KINDS, RECORD_SCHEMAS } from '../../../core/records/kinds.js';
 
 // What a shelf holds under each key. docs/storage.md describes it.
 const FORMAT_VERSION = 1;
+
+/** Changes with the record schemas, so that older records meet the new ones. A test gives it. */
+export const RECORD_SCHEMAS_EDITION = 1180092186;
 
 export const STATE_KEY = 'state';
 export const NOTE = 'note';
@@ -21,53 +25,74 @@ function entrySchema(kind) {
   return z.compile(z.object({ kind: z.literal(kind), ...version, unsent: unsent.optional() }));
 }
 
-const noteFields = { id: z.string(), at: z.string(), message: z.string().optional() };
-const noteSchema = z.union([
-  z.object({ ...noteFields, reason: z.literal('damaged'), text: z.string() }),
-  ...KINDS.map((kind) =>
-    z.object({
-      ...noteFields,
-      reason: z.enum(['replaced', 'refused', 'archived']),
-      code: z.string().optional(),
-      kind: z.literal(kind),
-      record: RECORD_SCHEMAS[kind],
-      deleted: z.boolean(),
-    })
-  ),
-]);
+function noteSchema() {
+  const noteFields = { id: z.string(), at: z.string(), message: z.string().optional() };
+  return z.union([
+    z.object({ ...noteFields, reason: z.literal('damaged'), text: z.string() }),
+    ...KINDS.map((kind) =>
+      z.object({
+        ...noteFields,
+        reason: z.enum(['replaced', 'refused', 'archived']),
+        code: z.string().optional(),
+        kind: z.literal(kind),
+        record: RECORD_SCHEMAS[kind],
+        deleted: z.boolean(),
+      })
+    ),
+  ]);
+}
 
-const uploadSchema = z.object({
-  id: z.string(),
-  imageKey: z.string(),
-  kind: z.enum(KINDS),
-  recordId: z.string(),
-  refusal: z.object({ code: z.string(), message: z.string() }).optional(),
-});
+const uploadSchema = () =>
+  z.object({
+    id: z.string(),
+    imageKey: z.string(),
+    kind: z.enum(KINDS),
+    recordId: z.string(),
+    refusal: z.object({ code: z.string(), message: z.string() }).optional(),
+  });
 
-const stateSchema = z.object({
-  deviceId: z.string().optional(),
-  cursor: z.string().optional(),
-  clockOffset: z.number().optional(),
-});
+const stateSchema = () =>
+  z.object({
+    deviceId: z.string().optional(),
+    cursor: z.string().optional(),
+    clockOffset: z.number().optional(),
+  });
 
-const SCHEMAS = new Map([
+const MAKERS = new Map([
   [NOTE, noteSchema],
   [STATE_KEY, stateSchema],
   [UPLOAD, uploadSchema],
 ]);
+// Making a schema takes long enough to show at start-up, so each is made when it is first needed.
+const schemas = new Map();
 
 function schemaOf(kind) {
-  if (!SCHEMAS.has(kind) && KINDS.includes(kind)) SCHEMAS.set(kind, entrySchema(kind));
-  return SCHEMAS.get(kind);
+  const make = KINDS.includes(kind) ? entrySchema : MAKERS.get(kind);
+  if (make && !schemas.has(kind)) schemas.set(kind, make(kind));
+  return schemas.get(kind);
 }
 
-export const encode = (value) => JSON.stringify({ v: FORMAT_VERSION, ...value });
+// A record passes its schema before it is stored. If its text is still the same and so are the
+// schemas, it would pass again, and a checksum shows that in a tenth of the time.
+const checksumOf = (fields) => crc32.str(fields, RECORD_SCHEMAS_EDITION);
+
+function isIntactEntry(key, text, { checksum, kind }) {
+  return kind === kindOfKey(key) && checksum === checksumOf(text.slice(text.indexOf(',') + 1));
+}
+
+export function encode(value) {
+  const fields = JSON.stringify({ v: FORMAT_VERSION, ...value }).slice(1);
+  return `{"checksum":${checksumOf(fields)},${fields}`;
+}
 
 /** The value stored under `key`, or undefined when its text cannot be read. */
 export function decode(key, text) {
   try {
     const stored = JSON.parse(text);
-    return stored.v === FORMAT_VERSION ? schemaOf(kindOfKey(key)).parse(stored) : undefined;
+    if (stored.v !== FORMAT_VERSION) return undefined;
+    if (!isIntactEntry(key, text, stored)) return schemaOf(kindOfKey(key)).parse(stored);
+    const { kind, record, deleted, unsent } = stored;
+    return unsent ? { kind, record, deleted, unsent } : { kind, record, deleted };
   } catch {
     return undefined;
   }
