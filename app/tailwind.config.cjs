@@ -4,7 +4,10 @@ const { fixedColors, palettes } = require('../core/theme/palette.js');
 const steps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 28];
 const largeSteps = [32, 36, 40, 44, 48, 52, 56, 60, 64, 72, 80, 96];
 const spacing = Object.fromEntries([...steps, ...largeSteps].map((n) => [n, `${n * 4}px`]));
-const type = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
+const isWeb = (process.env.NATIVEWIND_OS ?? 'web') === 'web';
+// In a browser, `maxFontSizeMultiplier` works by setting --text-unit.
+const scaled = (px) => (isWeb ? `calc(${px / 16} * var(--text-unit, 1rem))` : `${px / 16}rem`);
+const type = (size, lineHeight) => [scaled(size), scaled(lineHeight)];
 const themed = Object.keys(palettes.cream).map((name) => [name, `var(--${name})`]);
 
 module.exports = {
@@ -13,6 +16,8 @@ module.exports = {
   darkMode: 'class',
   // React Native Web has its own reset, and Tailwind's would grey out placeholders.
   corePlugins: { preflight: false },
+  // Otherwise every element declares fifty variables, which doubles the time to style a screen.
+  experimental: { optimizeUniversalDefaults: isWeb },
   theme: {
     colors: { transparent: 'transparent', ...fixedColors, ...Object.fromEntries(themed) },
     spacing: { px: '1px', ...spacing },

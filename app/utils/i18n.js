@@ -59,4 +59,11 @@ translator.init({
   interpolation: { escapeValue: false },
 });
 
-export const t = translator.getFixedT(null);
+// Every row repeats the same few texts, and i18next takes as long to find one as to fill one in.
+const plainTexts = new Map();
+
+export function t(key, values) {
+  if (values || Array.isArray(key)) return translator.t(key, values);
+  if (!plainTexts.has(key)) plainTexts.set(key, translator.t(key));
+  return plainTexts.get(key);
+}

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { openProject } from '../../actions/projects';
 import { StoredImage } from '../Picture/StoredImage';
 import { DeadlineBadge } from '../Project/DeadlineBadge';
@@ -39,18 +38,25 @@ const BuildTile = memo(function BuildTile({ build }) {
 const drawTile = ({ item }) => <BuildTile build={item} />;
 const projectIdOf = ({ project }) => project.id;
 const MARGINS = { paddingLeft: 16, paddingRight: 6 };
-const STAY_PUT = { disabled: true };
+// Tiles are all one width, so nothing is measured before the first ones show, as FlashList would.
+const TILE_PITCH = 240;
+const placeOf = (_, index) => ({
+  index,
+  length: TILE_PITCH,
+  offset: MARGINS.paddingLeft + TILE_PITCH * index,
+});
 
 export function BuildStrip({ builds }) {
   return (
     <View className="-mx-4">
-      <FlashList
+      <FlatList
         horizontal
         data={builds}
         renderItem={drawTile}
         keyExtractor={projectIdOf}
-        drawDistance={60}
-        maintainVisibleContentPosition={STAY_PUT}
+        getItemLayout={placeOf}
+        initialNumToRender={3}
+        windowSize={3}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={MARGINS}
       />

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import { percentOf } from '../../../core/progress';
 import { TYPE_ICONS } from '../../constants/icons';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -7,6 +6,7 @@ import { percent, shortMoney } from '../../utils/format';
 import { t } from '../../utils/i18n';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { Circle, Svg } from '../ui/svg';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 
@@ -39,14 +39,14 @@ export function TypeChart({ shares, purse, onOpen }) {
   return (
     <Card className="flex-row flex-wrap items-center justify-center gap-x-4 gap-y-2">
       <Donut shares={shares} whole={purse.forecast} />
-      <View className="min-w-48 flex-1">
+      <View className="min-w-48 max-w-full flex-1">
         {shares.map(({ key, forecast }) => (
           <Tap
             key={key}
-            className="flex-row items-center gap-2"
+            className="flex-row flex-wrap content-center items-center gap-x-2"
             onPress={() => onOpen('type', key)}>
             <Icon name={TYPE_ICONS[key]} size={16} tone={key} />
-            <Text variant="smallStrong" tone={key} className="flex-1">
+            <Text variant="smallStrong" tone={key} className="grow">
               {t(`task.type.${key}`)}
             </Text>
             <Text variant="smallStrong">{shortMoney(forecast, purse.currency)}</Text>

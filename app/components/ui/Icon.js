@@ -1,8 +1,18 @@
 import Feather from '@expo/vector-icons/Feather';
 import { fixedColors } from '../../../core/theme/palette';
 import { useTheme } from '../../theme/ThemeProvider';
+import { BareText } from './bare';
 
+// The font is loaded at launch, so an icon is one letter, with nothing to wait for or keep track of.
 export function Icon({ name, size = 20, tone = 'ink' }) {
   const color = useTheme().colors[tone] ?? fixedColors[tone];
-  return <Feather name={name} size={size} color={color} aria-hidden />;
+  return (
+    <BareText
+      aria-hidden
+      allowFontScaling={false}
+      className="web:select-none"
+      style={{ fontFamily: Feather.getFontFamily(), fontSize: size, color }}>
+      {String.fromCodePoint(Feather.glyphMap[name])}
+    </BareText>
+  );
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
 import { mascotSvg } from '../../../core/theme/mascot';
+import { SvgXml } from './svg';
 
 /** Moods: happy, cheering, curious, determined. */
 export const Mascot = memo(function Mascot({ mood = 'happy', size = 72 }) {

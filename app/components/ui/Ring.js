@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider';
 import { percent as formatPercent } from '../../utils/format';
 import { Arc } from './Arc';
+import { Circle, Svg } from './svg';
 import { Text } from './Text';
 
 function variantFor(size) {

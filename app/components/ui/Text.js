@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { BareText } from './bare';
 
 const VARIANTS = {
   display: 'font-heavy text-3xl',
@@ -34,5 +34,5 @@ const TONES = {
 };
 
 export function Text({ variant = 'body', tone = 'ink', className = '', ...props }) {
-  return <NativeText className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />;
+  return <BareText className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />;
 }

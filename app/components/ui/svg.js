@@ -1,0 +1,1 @@
+export { Circle, Svg, SvgXml } from 'react-native-svg';
