@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create, isAxiosError, isCancel } from 'axios';
 import { defineMessages } from '../../core/messages.js';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
@@ -20,8 +20,8 @@ export class HttpError extends Error {
 }
 
 function toHttpError(error) {
-  if (axios.isCancel(error)) return new HttpError(0, 'cancelled');
-  if (!axios.isAxiosError(error)) return error;
+  if (isCancel(error)) return new HttpError(0, 'cancelled');
+  if (!isAxiosError(error)) return error;
   if (!error.response) return new HttpError(0, error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
 
   const { status, data } = error.response;
@@ -34,13 +34,15 @@ function toHttpError(error) {
 
 /** `options` are axios's: `params`, `signal`, `timeout`, `headers`, `responseType`, … */
 export function createHttp({ baseUrl, token = null, ...axiosDefaults }) {
-  const client = axios.create({
+  const defaults = {
     baseURL: baseUrl,
     allowAbsoluteUrls: false,
     timeout: DEFAULT_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     ...axiosDefaults,
-  });
+  };
+  // Made for the first request, so that start-up does not wait for axios to load.
+  let client;
   let bearer = { token };
 
   const authHeaders = () => (bearer.token ? { Authorization: `Bearer ${bearer.token}` } : {});
@@ -50,6 +52,7 @@ export function createHttp({ baseUrl, token = null, ...axiosDefaults }) {
     const headers = { ...authHeaders(), ...options.headers };
     // Without a body, axios would still announce a form, which the server does not take.
     if (data === undefined) headers['Content-Type'] = false;
+    client ??= create(defaults);
     try {
       return (await client.request({ ...options, method, url, data, headers })).data;
     } catch (error) {

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { DialogHost } from '../components/ui/dialogs';
 import { useSession } from '../store/session';
 import { useTheme } from '../theme/ThemeProvider';
@@ -22,7 +22,7 @@ const SHEET = {
 const subjectOf = ({ params }) => params?.taskId ?? params?.projectId;
 const BROWSER_TITLE = { formatter: () => t('common.appName') };
 
-export function RootStack({ onReady }) {
+export const RootStack = memo(function RootStack({ onReady }) {
   const { isDark, colors } = useTheme();
   const isNew = useSession((session) => session.status === 'welcome');
   const theme = useMemo(
@@ -57,4 +57,4 @@ export function RootStack({ onReady }) {
       <DialogHost />
     </NavigationContainer>
   );
-}
+});

@@ -10,8 +10,8 @@ const KEY = 'session';
 const SIGNED_OUT = { status: 'welcome', user: null, expired: false };
 
 const storedSchema = z.union([
-  z.object({ status: z.literal('account'), user: userSchema }),
   z.object({ status: z.enum(['welcome', 'guest']), user: z.null(), expired: z.boolean() }),
+  z.object({ status: z.literal('account'), user: z.lazy(() => userSchema) }),
 ]);
 
 /** `expired` means that the server ended the session, and the account's records are still here. */

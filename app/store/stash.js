@@ -7,8 +7,8 @@ export const stash = createStash({ storage });
 const userIdOf = (session) => session.user?.id ?? null;
 
 async function open() {
-  // Without a session there is still the guest's shelf to show.
-  await openSession().catch(() => {});
+  // The guest's shelf is needed with an account too, and is all there is to show without a session.
+  await Promise.allSettled([stash.open(), openSession()]);
   useSession.subscribe((session, before) => {
     if (userIdOf(session) !== userIdOf(before)) stash.open(userIdOf(session));
   });

@@ -26,6 +26,9 @@ export const shortMoney = (mils, currency) =>
 export const percent = (value) => t('common.percent', { value });
 export const decimal = (value) => String(value).replace('.', decimalMarkOf(locale));
 
+let collator;
+export const compareNames = (a, b) => (collator ??= new Intl.Collator(locale)).compare(a, b);
+
 export const longDay = (day) => formatDay(day, 'long');
 export const shortDay = (day, today) =>
   formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear');
