@@ -1,17 +1,20 @@
 import { achievementByCode } from '../achievements/catalog.js';
+import { withoutPrices } from '../lists/readTaskLine.js';
 import { defineMessages } from '../messages.js';
 import { isDone } from '../tasks.js';
 
-// Built only from names and titles, so costs, budgets and notes have no way in.
+// Built only from names and titles, less any prices typed into them.
 const say = defineMessages('news', {
   project_created: 'Started {{project}}',
   task_done: 'Finished “{{title}}” for {{project}}',
+  untitled_done: 'Finished a task for {{project}}',
   project_finished: 'Finished every task for {{project}}!',
   achievement: 'Unlocked {{title}}',
   event_going: 'Is going to {{name}}',
   shared: 'Is working on {{project}}: {{done}} of {{total}} done',
   planning: 'Is planning {{project}}',
   withSeries: '{{character}} ({{series}})',
+  unnamed: 'a build',
   someoneElses: 'a friend’s build',
 });
 
@@ -19,8 +22,15 @@ const say = defineMessages('news', {
 const FRESH_MS = 4 * 24 * 60 * 60 * 1000;
 export const MAX_OF_A_KIND_AT_ONCE = 3;
 
-const nameOf = ({ character, series }) =>
-  series ? say('withSeries', { character, series }) : character;
+// Bare numbers stay in names, as in "Evangelion: 3.0".
+const characterOf = ({ character, currency }) =>
+  withoutPrices(character, { currency }) || say('unnamed');
+
+function nameOf(project) {
+  const character = characterOf(project);
+  const series = withoutPrices(project.series ?? '', { currency: project.currency });
+  return series ? say('withSeries', { character, series }) : character;
+}
 
 // For each kind of record: what it can announce, whether that is so now, and since when.
 const CLAIMS = {
@@ -65,12 +75,17 @@ export function newsAmong(turns, now) {
   });
 }
 
-/** `project` is a task's project, left out when it is not the actor's to name. */
-export function textOf({ kind, record }, project) {
+/** `project` is a task's project, which is named only if it is the actor's own. */
+export function textOf({ kind, record }, project, actorId) {
   if (kind === 'achievement') return say(kind, { title: achievementByCode(record.id).title });
   if (kind === 'event_going') return say(kind, { name: record.event.name });
   if (kind !== 'task_done') return say(kind, { project: nameOf(record) });
-  return say(kind, { title: record.title, project: project?.character ?? say('someoneElses') });
+  const title = withoutPrices(record.title, {
+    currency: project?.currency ?? 'USD',
+    bareToo: true,
+  });
+  const name = project?.ownerId === actorId ? characterOf(project) : say('someoneElses');
+  return say(title ? kind : 'untitled_done', { title, project: name });
 }
 
 /** "Share to feed", for a project with this `summarize` result. */

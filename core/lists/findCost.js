@@ -2,7 +2,7 @@ import { defineMessages } from '../messages.js';
 import { toMils } from '../money/mils.js';
 import { withPlainDigits } from '../money/numbers.js';
 import { readAmount } from '../money/readAmount.js';
-import { MAX_PRICES, QUANTITY, UNIT, findPrices, unitOf } from './findPrices.js';
+import { MAX_PRICES, QUANTITY, UNIT, findPrices, isMarked, unitOf } from './findPrices.js';
 
 const say = defineMessages('cost', {
   several_amounts: 'There is more than one price here ({{prices}}). Keep the one that it costs.',
@@ -121,6 +121,6 @@ export function findCost(line, options) {
     );
   return {
     ...chooseCost(groupSums(prices, text), text, options),
-    isMarked: /[^\d.,' +-]/.test(prices[0].figure),
+    isMarked: isMarked(prices[0]),
   };
 }

@@ -123,6 +123,9 @@ function describe(match, text, earliest) {
   return price;
 }
 
+/** Whether a currency's sign, code or word stands beside the number. */
+export const isMarked = ({ figure }) => /[^\d.,' +-]/.test(figure);
+
 /**
  * Every price in a line, as `{figure, start, end, quantity?, per?, isFormer}`.
  * `bareCosts` also takes a plain last number, for lists that are written "Wig 25".

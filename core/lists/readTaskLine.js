@@ -1,6 +1,8 @@
+import { withPlainDigits } from '../money/numbers.js';
 import { MAX_LINK_LENGTH } from '../records/fields.js';
 import { openingStatus } from '../tasks.js';
 import { findCost } from './findCost.js';
+import { findPrices, isMarked } from './findPrices.js';
 import { guessType } from './guessType.js';
 import { stripMarkup } from './markup.js';
 import { textProblems } from './rows.js';
@@ -52,6 +54,18 @@ function tidy(text) {
   const bare = text.replace(LEAD_IN, '').replace(TRAIL_OFF, '');
   const rebracket = (_, inside) => (joinParts(inside) ? `(${joinParts(inside)})` : CUT);
   return joinParts(bare.replace(BRACKETS_WITH_CUT, rebracket));
+}
+
+/** Text for other people to read. A number with no currency beside it goes only if `bareToo`. */
+export function withoutPrices(line, { currency, bareToo }) {
+  const text = withPlainDigits(line);
+  const prices = findPrices(text, { currency, locale: 'en' }).filter(
+    (price) => bareToo || isMarked(price)
+  );
+  if (prices.length === 0) return line;
+  const spans = prices.map(({ start, end }) => [start, end]);
+  // One reading finds a limited number of prices, and no bare ones beside marked ones.
+  return withoutPrices(tidy(cutOut(text, spans)), { currency, bareToo });
 }
 
 /** How a cost was worked out, "3 yd x $5", is worth having in the shop. */

@@ -43,11 +43,11 @@ async function roomLeft(trx, actorId, now) {
   return Math.max(0, MAX_UPDATES_A_DAY - count);
 }
 
-const itemFor = (turn, project) => ({
+const itemFor = (turn, project, actorId) => ({
   kind: turn.kind,
   refId: turn.record.id,
   fact: `${turn.kind} ${turn.record.id}`,
-  text: textOf(turn, project),
+  text: textOf(turn, project, actorId),
 });
 
 async function projectsOf(trx, news) {
@@ -70,9 +70,8 @@ async function postFinished(trx, projects, now) {
 async function postNews(trx, actorId, news, now) {
   if (news.length === 0) return [];
   const projects = await projectsOf(trx, news);
-  const ownProjectOf = ({ record }) =>
-    projects.find(({ id, ownerId }) => id === record.projectId && ownerId === actorId);
-  const items = news.map((turn) => itemFor(turn, ownProjectOf(turn)));
+  const projectOf = ({ record }) => projects.find(({ id }) => id === record.projectId);
+  const items = news.map((turn) => itemFor(turn, projectOf(turn), actorId));
   const posted = await post(trx, actorId, items.slice(0, await roomLeft(trx, actorId, now)), now);
   const afterThose = new Date(now.getTime() + posted.length);
   return [...posted, ...(await postFinished(trx, projects, afterThose))];

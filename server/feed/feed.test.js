@@ -40,7 +40,7 @@ test('the five kinds reach friends once each, with no money or notes, and reach 
   const asked = await signUp(server);
   await asked.post('/friends/requests', { userId: a.id });
   const project = aProject({ series: 'Tidebound', budget: '4321.5' });
-  const task = aTask(project, { cost: '987.65', notes: 'Waist 71 cm' });
+  const task = aTask(project, { title: 'Wig $987.65', cost: '987.65', notes: 'Waist 71 cm' });
   const { cursor } = await pull(b);
   const batches = [
     [editOf('project', project), editOf('task', task)],
