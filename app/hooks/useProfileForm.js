@@ -36,13 +36,9 @@ export function useProfileForm(user, onProblem) {
     try {
       if (changes.avatarKey) await uploadAvatar(changes.avatarKey);
       setUser(await api.patch('/me', changes));
-    } catch ({ code, message }) {
-      const isAboutUsername = code === 'username_taken';
-      setError(
-        isAboutUsername ? 'username' : 'root.save',
-        { type: code, message },
-        { shouldFocus: isAboutUsername }
-      );
+    } catch ({ code, message, body }) {
+      const field = body?.field;
+      setError(field ?? 'root.save', { type: code, message }, { shouldFocus: Boolean(field) });
       return onProblem();
     }
     showToast(t('profile.form.saved'));

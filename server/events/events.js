@@ -2,6 +2,7 @@ import { hash, randomUUID } from 'node:crypto';
 import { nameKey } from '../../core/events/place.js';
 import { FLAGS_TO_HIDE } from '../../core/events/schemas.js';
 import { sendNotice } from '../sync/notices.js';
+import { refuseOffensive } from '../wordFilter.js';
 import { refusal } from './refusals.js';
 import { pointOf } from './sphere.js';
 
@@ -50,6 +51,8 @@ export async function insertEvents(db, rows) {
 
 /** The same submission again gives the same event. */
 export async function submitEvent(trx, userId, details) {
+  const { name, venue, city, country, description } = details;
+  refuseOffensive({ name, venue, city, country, description });
   const row = rowFor(userId, details);
   await insertEvents(trx, [row]);
   const event = await trx

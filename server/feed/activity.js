@@ -4,6 +4,7 @@ import { summarize } from '../../core/progress.js';
 import { friendIdsOf } from '../friends/queries.js';
 import { sendNotice } from '../sync/notices.js';
 import { findRecord, listTasks } from '../sync/records.js';
+import { maskOffensive } from '../wordFilter.js';
 import { refusal } from './refusals.js';
 
 export const refreshFeeds = (trx, userIds) =>
@@ -19,7 +20,13 @@ export async function post(trx, actorId, items, now) {
   return trx
     .insertInto('activity')
     .values(
-      items.map((item, index) => ({ ...item, id: randomUUID(), actorId, createdAt: stamp(index) }))
+      items.map((item, index) => ({
+        ...item,
+        text: maskOffensive(item.text),
+        id: randomUUID(),
+        actorId,
+        createdAt: stamp(index),
+      }))
     )
     .onConflict((conflict) => conflict.columns(['actorId', 'fact']).doNothing())
     .returningAll()

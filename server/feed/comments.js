@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { canDeleteComment } from '../../core/feed/schemas.js';
+import { refuseOffensive } from '../wordFilter.js';
 import { refreshFeeds } from './activity.js';
 import { findActivity, findComment, withAuthors } from './queries.js';
 import { refusal } from './refusals.js';
@@ -16,6 +17,7 @@ async function tellParticipants(trx, activity) {
 }
 
 export async function addComment(trx, { id = randomUUID(), activityId, authorId, ...rest }) {
+  refuseOffensive({ body: rest.body });
   const activity = await findActivity(trx, authorId, activityId);
   await trx
     .insertInto('comment')

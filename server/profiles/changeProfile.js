@@ -2,6 +2,7 @@ import { usernameTakenMessage } from '../../core/profiles/schemas.js';
 import { findUser, readUser } from '../me/users.js';
 import { Refusal } from '../Refusal.js';
 import { sendNotice } from '../sync/notices.js';
+import { refuseOffensive } from '../wordFilter.js';
 import { say } from './messages.js';
 import { findProjects } from './queries.js';
 
@@ -29,6 +30,8 @@ async function checkOwned(db, userId, projectIds) {
 export async function changeProfile(app, userId, changes) {
   if (Object.keys(changes).length === 0) return findUser(app.db, userId);
   const { socials, showcaseProjectIds, ...columns } = changes;
+  const { displayName, username, bio } = changes;
+  refuseOffensive({ displayName, username, bio });
   if (socials) columns.socials = JSON.stringify(socials);
   if (showcaseProjectIds) {
     await checkOwned(app.db, userId, showcaseProjectIds);
@@ -42,7 +45,9 @@ export async function changeProfile(app, userId, changes) {
   } catch (error) {
     // The index decides, so that of two people who race for a name exactly one gets it.
     if (!NOT_UNIQUE.includes(error.code)) throw error;
-    throw new Refusal(409, 'username_taken', usernameTakenMessage(changes.username));
+    throw new Refusal(409, 'username_taken', usernameTakenMessage(username), {
+      details: { field: 'username' },
+    });
   }
 }
 

@@ -2,6 +2,7 @@ import { profilePath } from '../../core/profiles/links.js';
 import { summarize } from '../../core/progress.js';
 import { readUser } from '../me/users.js';
 import { findRecord, listTasks } from '../sync/records.js';
+import { maskOffensive } from '../wordFilter.js';
 
 export const findUserBySlug = async (db, shareSlug) =>
   readUser(
@@ -37,8 +38,8 @@ export async function publicProfileOf(db, user, { viaLink = true } = {}) {
   const { id, username, displayName, avatarKey, bio, socials, shareSlug } = user;
   const pathOf = (key) => (viaLink && key ? `${profilePath(shareSlug)}/pictures/${key}` : null);
   const buildOf = async (project) => ({
-    character: project.character,
-    series: project.series,
+    character: maskOffensive(project.character),
+    series: project.series && maskOffensive(project.series),
     percent: summarize(await listTasks(db, [project.id])).percent,
     coverPath: pathOf(project.coverKey),
   });
