@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { peopleSchema } from './friends/schemas.js';
 import { id } from './records/fields.js';
 
 export const MAX_COLLABORATORS = 20;
@@ -12,6 +13,9 @@ export const memberIdsOf = ({ ownerId, collaboratorIds }) =>
 /** An assignee who has left the project counts as nobody. */
 export const assigneeIdOf = ({ assigneeId }, project) =>
   assigneeId && memberIdsOf(project).includes(assigneeId) ? assigneeId : null;
+
+/** `lockedIds` are the joined projects that their owners' plans have made read-only. */
+export const teammatesSchema = peopleSchema.extend({ lockedIds: z.array(id) });
 
 /** What the others on a project are told about a change. `more` counts further changed tasks. */
 export const taskNoticeSchema = z.object({

@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { memberIdsOf } from '../../core/collaborators';
-import { peopleSchema } from '../../core/friends/schemas';
+import { useSyncExternalStore } from 'react';
+import { memberIdsOf, teammatesSchema } from '../../core/collaborators';
 import { remember } from '../../core/remember';
 import { api } from '../store/api';
+import { queryClient } from '../store/queryClient';
 import { useSession } from '../store/session';
 
 const NOBODY = [];
@@ -10,7 +11,7 @@ const byId = remember((people) => new Map(people.map((person) => [person.id, per
 
 const teammatesQuery = {
   queryKey: ['people', 'collaborators'],
-  queryFn: async () => peopleSchema.parse(await api.get('/collaborators')).people,
+  queryFn: async () => teammatesSchema.parse(await api.get('/collaborators')),
 };
 
 /**
@@ -20,8 +21,16 @@ const teammatesQuery = {
 export function useTeammates({ enabled = true } = {}) {
   const me = useSession((session) => session.user);
   const query = useQuery({ ...teammatesQuery, enabled: enabled && Boolean(me) });
-  const people = byId(query.data ?? NOBODY);
+  const people = byId(query.data?.people ?? NOBODY);
   const personOf = (id) => (id === me?.id ? me : people.get(id));
   const membersOf = (project) => memberIdsOf(project).map((id) => ({ id, person: personOf(id) }));
   return { query, myId: me?.id, personOf, membersOf };
 }
+
+const watchAnswers = (listener) => queryClient.getQueryCache().subscribe(listener);
+
+/** Every task row asks, so this reads the last answer without the cost of a query's observer. */
+export const useIsLockedByOwner = (projectId) =>
+  useSyncExternalStore(watchAnswers, () =>
+    Boolean(queryClient.getQueryData(teammatesQuery.queryKey)?.lockedIds.includes(projectId))
+  );

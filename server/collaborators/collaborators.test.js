@@ -79,6 +79,20 @@ test('after the plan expires nobody is added, and collaborators keep their acces
   assert.equal((await remove(owner, project, fern)).status, 204);
 });
 
+test('a collaborator learns which of their projects the owner’s lapsed plan has locked', async () => {
+  const { owner, moth } = await aCrew(server);
+  const later = Array.from({ length: 11 }, () => projectEdit());
+  await pushEdits(owner, ...later);
+  const { id } = later.at(-1).record;
+  await add(owner, later.at(-1), moth);
+  const lockedIds = async () => (await moth.get('/collaborators')).body.lockedIds;
+  assert.deepEqual(await lockedIds(), []);
+
+  const planExpiresAt = new Date(0).toISOString();
+  await server.db.updateTable('user').set({ planExpiresAt }).where('id', '=', owner.id).execute();
+  assert.deepEqual(await lockedIds(), [id]);
+});
+
 test('the owner removes anyone, and a collaborator only themselves', async () => {
   const { owner, moth, fern, project } = await aCrew(server);
   assert.deepEqual(outcome(await remove(moth, project, fern)), [403, 'owner_only']);

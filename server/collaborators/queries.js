@@ -1,6 +1,8 @@
 import { memberIdsOf } from '../../core/collaborators.js';
+import { limitsFor } from '../../core/plans.js';
+import { lockedProjectIds } from '../../core/sync/lockedProjects.js';
 import { PERSON_COLUMNS, selectHiddenIds } from '../friends/queries.js';
-import { findRecord, LIVE } from '../sync/records.js';
+import { findRecord, listRecords, LIVE } from '../sync/records.js';
 
 /** A live project that this user owns or collaborates on, or undefined. */
 export async function findJoinedProject(db, userId, projectId) {
@@ -35,4 +37,24 @@ export function teammatesOf(db, userId) {
     .where('id', '!=', userId)
     .where('id', 'not in', selectHiddenIds(db, userId))
     .execute();
+}
+
+/** The ids of other people's projects that this user is on and nobody can edit just now. */
+export async function lockedJoinedIds(db, userId, now) {
+  const joined = db.selectFrom('projectMember').where('userId', '=', userId).select('ownerId');
+  const owners = await db
+    .selectFrom('user')
+    .select(['id', 'plan', 'planExpiresAt'])
+    .where('id', 'in', joined)
+    .execute();
+  const ids = [];
+  for (const owner of owners) {
+    const limits = limitsFor(owner, now);
+    if (limits.activeProjects === Infinity) continue;
+    const projects = await listRecords(db, owner.id, 'project');
+    const locked = lockedProjectIds(projects, limits);
+    const isMine = ({ id, collaboratorIds }) => locked.has(id) && collaboratorIds.includes(userId);
+    ids.push(...projects.filter(isMine).map(({ id }) => id));
+  }
+  return ids;
 }

@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { MAX_FRIENDS, peopleSchema } from '../../core/friends/schemas.js';
+import { teammatesSchema } from '../../core/collaborators.js';
+import { MAX_FRIENDS } from '../../core/friends/schemas.js';
 import { id } from '../../core/records/fields.js';
 import { perUser } from '../http/perUser.js';
 import { withChangeLog } from '../sync/changeLog.js';
 import { addCollaborators, removeCollaborator } from './membership.js';
-import { teammatesOf } from './queries.js';
+import { lockedJoinedIds, teammatesOf } from './queries.js';
 
 export default async function collaboratorRoutes(app) {
   const inTransaction = (work) =>
@@ -14,11 +15,14 @@ export default async function collaboratorRoutes(app) {
     '/collaborators',
     {
       schema: {
-        summary: 'Everyone who is on a project with the caller',
-        response: { 200: peopleSchema },
+        summary: 'Everyone who is on a project with the caller, and which of those are read-only',
+        response: { 200: teammatesSchema },
       },
     },
-    async ({ user }) => ({ people: await teammatesOf(app.db, user.id) })
+    async ({ user }) => ({
+      people: await teammatesOf(app.db, user.id),
+      lockedIds: await lockedJoinedIds(app.db, user.id, app.now()),
+    })
   );
 
   app.post(

@@ -8,7 +8,7 @@ export function ReadOnlyNotice({ reason }) {
   return (
     <Notice
       tone="warn"
-      icon={reason === 'locked' ? 'lock' : 'archive'}
+      icon={reason === 'archived' ? 'archive' : 'lock'}
       text={t(`project.readOnlyBecause.${reason}`)}
       action={reason === 'locked' ? seePlans : undefined}
     />
