@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { goingEdit, seedEvents } from '../server/events/testing/seedEvents.js';
 import {
   costume,
   expect,
@@ -64,6 +64,7 @@ test('acceptance 6: a task due tomorrow notifies at 09:00, and the notification 
 
 test('acceptance 7: a Sew task due on the 14th has a Sew dot, and the day lists it', async ({
   page,
+  server,
 }) => {
   await page.clock.install({ time: new Date('2027-02-09T20:00:00-08:00') });
   const types = ['buy', 'craft', 'sew', 'wig', 'makeup', 'prop', 'other'];
@@ -78,11 +79,12 @@ test('acceptance 7: a Sew task due on the 14th has a Sew dot, and the day lists 
     endDate: '2027-02-28',
     venue: 'Hall B',
     city: 'Portland',
+    country: 'United States',
   };
-  const plan = { kind: 'eventPlan', record: { id: randomUUID(), going: true, event } };
+  const [listed] = await seedEvents(server.db, [event]);
   await openAsGuest(page, [
     ...costume({ character: 'Moon Archer', deadline: '2027-02-26', tasks }),
-    plan,
+    goingEdit(listed),
   ]);
   await page.getByRole('tab', { name: 'Calendar' }).click();
   await expect(page.getByText('Nothing on this day')).toBeVisible();
@@ -101,7 +103,10 @@ test('acceptance 7: a Sew task due on the 14th has a Sew dot, and the day lists 
   await page.getByRole('button', { name: 'Today', exact: true }).click();
 
   await page.getByRole('button', { name: /Feb 26, 2027, 1 event, 1 deadline, 7 tasks/ }).click();
-  await expect(page.getByRole('button', { name: /^Starfall Con/ })).toBeVisible();
+  await page.getByRole('button', { name: /^Starfall Con/ }).click();
+  await expect(page.getByText('Hall B, Portland, United States')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Going' })).toBeChecked();
+  await page.getByRole('button', { name: 'Back' }).click();
   await expectAccessible(page);
   await screenshot(page, 'calendar');
   await page.getByRole('button', { name: 'Moon Archer, Project deadline' }).click();
