@@ -18,7 +18,7 @@ const button = (page, name) => page.getByRole('button', { name });
 const tenCostumes = () =>
   Array.from({ length: 10 }, (_, index) => costume({ character: `Knight ${index}` })).flat();
 
-test('acceptance 11: the trial allows an 11th project, and lapses to free', async ({
+test('acceptance 11: the trial allows an 11th project, which is read-only once it lapses', async ({
   page,
   server,
 }) => {
@@ -55,6 +55,16 @@ test('acceptance 11: the trial allows an 11th project, and lapses to free', asyn
   expect(await activeOnServer()).toHaveLength(11);
   await button(page, 'Subscription').click();
   await expect(page.getByText('$29.99 a year, starting today')).toBeVisible();
+
+  const projects = (await activeOnServer()).map(({ record }) => record);
+  const open = (name) =>
+    page.goto(`/app/projects/${projects.find(({ character }) => character === name).id}`);
+  const addTask = page.getByRole('textbox', { name: 'Add a task' });
+  await open('Eleventh');
+  await expect(page.getByText('Archive some to edit this one')).toBeVisible();
+  await expect(addTask).toBeHidden();
+  await open('Knight 0');
+  await expect(addTask).toBeVisible();
 });
 
 test('a guest signs in to subscribe, and a failed payment changes nothing', async ({
