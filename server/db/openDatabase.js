@@ -45,10 +45,7 @@ async function sqliteDialect({ databaseUrl, dataDir }) {
   return new SqliteDialect({ database });
 }
 
-/**
- * pg keeps a connection whose query has timed out, and drops the rollback that waits behind that
- * query. Whoever borrowed it next would be inside the old transaction, and would commit half of it.
- */
+/** The pool would lend out a connection whose query timed out, with that query still blocking it. */
 const endingOnTimeout = (Client) =>
   class extends Client {
     query(...args) {
