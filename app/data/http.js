@@ -33,7 +33,7 @@ function toHttpError(error) {
 }
 
 /** `options` are axios's: `params`, `signal`, `timeout`, `headers`, `responseType`, … */
-export function createHttp({ baseUrl, token = null, ...axiosDefaults }) {
+export function createHttp({ baseUrl, token = null, gzipsText = false, ...axiosDefaults }) {
   const defaults = {
     baseURL: baseUrl,
     allowAbsoluteUrls: false,
@@ -69,6 +69,7 @@ export function createHttp({ baseUrl, token = null, ...axiosDefaults }) {
     put: (path, body, options) => send('put', path, body, options),
     patch: (path, body, options) => send('patch', path, body, options),
     authHeaders,
+    gzipsText,
     authorize(nextToken, onRefused) {
       bearer = { token: nextToken, onRefused };
     },

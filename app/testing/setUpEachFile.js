@@ -3,12 +3,14 @@ import axios from 'axios';
 import { Agent } from 'node:http';
 import { format } from 'node:util';
 import { setUpTests } from 'react-native-reanimated';
+import { sendAsPhone } from './standIns/networking';
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
 // Loading a file can block for so long that a kept connection has been closed unnoticed.
 axios.defaults.httpAgent = new Agent({ keepAlive: false });
+axios.defaults.transformRequest.push(sendAsPhone);
 
 // The real server answers when it likes, so React cannot be told of every update beforehand.
 const UNANNOUNCED_UPDATE = /not wrapped in act\(/;

@@ -71,7 +71,7 @@ function settle(shelf, sent, result) {
 export async function pushAll({ shelf, http, sender, signal }) {
   async function send(entries) {
     const { deviceId, id: senderId } = sender;
-    const { body, headers } = encodeBody({ deviceId, senderId, edits: entries.map(toEdit) });
+    const { body, headers } = encodeBody({ deviceId, senderId, edits: entries.map(toEdit) }, http);
     const answer = http.post('/sync', body, { headers, signal, timeout: TIMEOUT_MS });
     // The marks are stored while the request travels.
     setTimeout(shelf.flush);
