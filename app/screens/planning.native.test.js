@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -11,11 +12,11 @@ const taskNamed = (title) => stash.list('task').find((task) => task.title === ti
 
 async function pickDay(user, label, date) {
   await user.press(await button(label));
-  act(() =>
-    screen
-      .UNSAFE_getByProps({ display: Platform.OS === 'ios' ? 'inline' : 'default' })
-      .props.onValueChange({}, date)
-  );
+  const picker =
+    Platform.OS === 'ios'
+      ? screen.UNSAFE_getByProps({ display: 'inline' }).props
+      : DateTimePickerAndroid.open.mock.lastCall[0];
+  act(() => picker.onValueChange({}, date));
   if (Platform.OS === 'ios') await user.press(await button('Done'));
 }
 

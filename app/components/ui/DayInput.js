@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { dateOf, dayOf } from '../../../core/days';
@@ -10,17 +10,6 @@ import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 import { Tap } from './Tap';
 import { Text } from './Text';
-
-function AndroidDayPicker({ start, onPick, onClose }) {
-  return (
-    <DateTimePicker
-      display="default"
-      value={start}
-      onValueChange={(_, date) => onPick(date)}
-      onDismiss={onClose}
-    />
-  );
-}
 
 // The calendar reports nothing for a tap on the day that it opened with, hence the button.
 function AppleDayPicker({ label, start, onPick, onClose }) {
@@ -42,18 +31,19 @@ function AppleDayPicker({ label, start, onPick, onClose }) {
   );
 }
 
-const DayPicker = Platform.OS === 'ios' ? AppleDayPicker : AndroidDayPicker;
-
 export function DayInput({ label, value, onChange, disabled }) {
   const [start, setStart] = useState(null);
   const shown = value ? longDay(value) : t('common.pickDay');
-  const open = () => {
-    Keyboard.dismiss();
-    setStart(value ? dateOf(value) : new Date());
-  };
   const pick = (date) => {
     setStart(null);
     onChange(dayOf(date));
+  };
+  const open = () => {
+    Keyboard.dismiss();
+    const date = value ? dateOf(value) : new Date();
+    if (Platform.OS === 'ios') setStart(date);
+    // As a component, Android's dialog would jump back to `date` whenever the form is drawn again.
+    else DateTimePickerAndroid.open({ value: date, onValueChange: (_, picked) => pick(picked) });
   };
   return (
     <>
@@ -69,7 +59,7 @@ export function DayInput({ label, value, onChange, disabled }) {
         </Text>
       </Tap>
       {start && (
-        <DayPicker label={label} start={start} onPick={pick} onClose={() => setStart(null)} />
+        <AppleDayPicker label={label} start={start} onPick={pick} onClose={() => setStart(null)} />
       )}
     </>
   );
