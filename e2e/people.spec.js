@@ -178,7 +178,10 @@ test('with no camera, a picture or a link will do, and a hanging connection lose
   await page.route('**/people/profile*', () => {});
   await paste((await createAccount(server)).user.shareUrl);
   await expect(scanResult(page)).toContainText('Kept in Met');
-  await expect(button(page, 'Met 2')).toBeVisible();
+  await expect(shown(page, 'Achievement unlocked')).toBeHidden();
+  await button(page, 'Met 2').click();
+  await expect(shown(page, 'Achievement unlocked')).toBeVisible();
+  await expect(button(page, /Moth & Thimble @moth_thimble/)).toBeVisible();
 });
 
 test('searching, cancelling, declining, reporting, blocking and unblocking', async ({

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { AchievementBadge } from '../components/Achievement/AchievementBadge';
 import { showCheer } from '../components/ui/toasts';
 import { createAchievements } from '../data/achievements.js';
+import { navigationRef } from '../navigation/navigationRef';
 import { stash } from '../store/stash';
 import { useSync } from '../store/sync';
 import { t } from '../utils/i18n';
@@ -9,6 +10,9 @@ import { useAfterTaps } from './useAfterTaps';
 
 // An account's first pull may be about to bring the very achievement that would be cheered.
 const isCatchingUp = ({ phase, caughtUp }) => !caughtUp && ['saved', 'waiting'].includes(phase);
+
+// A cheer would cover "Add friend" on the very first scan.
+const isScanning = () => navigationRef.getCurrentRoute()?.name === 'Scan';
 
 function cheer([first, ...more]) {
   if (!first) return;
@@ -27,7 +31,7 @@ export function useAchievementWatch() {
   useEffect(() => {
     let isOwed = false;
     function checkIfOwed() {
-      if (!isOwed || isCatchingUp(useSync.getState())) return;
+      if (!isOwed || isScanning() || isCatchingUp(useSync.getState())) return;
       isOwed = false;
       checkSoon();
     }
@@ -37,6 +41,7 @@ export function useAchievementWatch() {
         checkIfOwed();
       }),
       useSync.subscribe(checkIfOwed),
+      navigationRef.addListener('state', checkIfOwed),
     ];
     return () => stops.forEach((stop) => stop());
   }, [checkSoon]);
