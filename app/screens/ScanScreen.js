@@ -42,26 +42,20 @@ export function ScanScreen({ navigation }) {
   );
   return (
     <Screen header={header}>
-      <View className="flex-1 gap-3 px-4 pb-3 pt-1">
+      <View className="flex-1 gap-3 px-4 py-1">
         {isOn || access === 'asking' ? (
           <Viewfinder
             isOn={isOn}
             hint={!result}
             torch={torch}
             onCode={scanning.onCameraCode}
-            onFail={fail}>
-            <Chip
-              role="checkbox"
-              icon={asksEveryone ? 'check-square' : 'square'}
-              title={t('scan.addEveryone')}
-              selected={asksEveryone}
-              onPress={() => scanning.setAsksEveryone(!asksEveryone)}
-            />
-          </Viewfinder>
+            onFail={fail}
+          />
         ) : (
           <CameraOff access={access} onRetry={ask} />
         )}
-        <ScrollView className="max-h-[70%] grow-0">
+        {/* Keyed, so that each new result starts at the top. */}
+        <ScrollView key={result?.code} className="max-h-[64%] grow-0">
           <View className="gap-3">
             {result && <ScanResult result={result} onClose={scanning.clear} />}
             <View className="flex-row flex-wrap gap-2">
@@ -81,6 +75,15 @@ export function ScanScreen({ navigation }) {
                 icon="users"
                 title={t('scan.met', { count: metCount })}
                 onPress={() => navigation.navigate('Met')}
+              />
+            </View>
+            <View className="-mt-2 items-center">
+              <Chip
+                role="checkbox"
+                icon={asksEveryone ? 'check-square' : 'square'}
+                title={t('scan.addEveryone')}
+                selected={asksEveryone}
+                onPress={() => scanning.setAsksEveryone(!asksEveryone)}
               />
             </View>
           </View>

@@ -25,6 +25,7 @@ export const openMeeting = ({ shareSlug }) => navigationRef.navigate('Person', {
 export const MetRow = memo(function MetRow({ met }) {
   const { state } = useMeeting(met);
   const name = met.person?.displayName ?? t('people.met.unknown');
+  const handle = met.person && t('people.handle', { username: met.person.username });
   const add = state === 'none' && (
     <IconButton
       kind="primary"
@@ -37,7 +38,7 @@ export const MetRow = memo(function MetRow({ met }) {
     <PersonRow
       person={met.person}
       title={name}
-      detail={moment(met.metAt)}
+      detail={[handle, moment(met.metAt)].filter(Boolean).join(' · ')}
       end={add}
       onPress={() => openMeeting(met)}>
       {Boolean(met.note || BADGE_TONES[state]) && (

@@ -10,14 +10,23 @@ export const openPerson = ({ id }) => navigationRef.navigate('Person', { userId:
 
 /** An avatar beside a name. Without a `person`, `title` and `detail` say what is known. */
 export function PersonName({ person, title, detail, size = 52, large }) {
+  // A scan's result must leave room for its button and for the camera.
+  const maxScale = large ? 1.3 : undefined;
   return (
     <>
       <Avatar person={person} size={size} />
       <View className="flex-1">
-        <Text variant={large ? 'heading' : 'strong'} numberOfLines={large ? 2 : 1}>
+        <Text
+          variant={large ? 'heading' : 'strong'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxScale}>
           {title ?? person.displayName}
         </Text>
-        <Text variant="small" tone="quiet" numberOfLines={large ? 3 : 1}>
+        <Text
+          variant="small"
+          tone="quiet"
+          numberOfLines={large ? 3 : 2}
+          maxFontSizeMultiplier={maxScale}>
           {detail ?? t('people.handle', { username: person.username })}
         </Text>
       </View>

@@ -82,7 +82,7 @@ function Meeting({ met, isNew, onClose }) {
   return (
     <ResultCard title={title} top={top} onClose={onClose}>
       {Boolean(met.person && bio) && (
-        <Text variant="small" numberOfLines={2}>
+        <Text variant="small" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {bio}
         </Text>
       )}

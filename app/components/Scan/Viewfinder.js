@@ -26,8 +26,7 @@ function LiveCamera({ torch, onCode, onFail }) {
   );
 }
 
-/** Children float at the top of the picture. */
-export function Viewfinder({ isOn, hint, children, ...camera }) {
+export function Viewfinder({ isOn, hint, ...camera }) {
   // A screen on top leaves this one mounted, and the camera would run on behind it.
   const isFocused = useIsFocused();
   return (
@@ -38,10 +37,13 @@ export function Viewfinder({ isOn, hint, children, ...camera }) {
           <View key={corner} className={`absolute h-1/4 w-1/4 border-accent ${corner}`} />
         ))}
       </View>
-      <View className="absolute top-2 mx-4">{children}</View>
       {hint && (
-        <View className="absolute bottom-4 mx-4 rounded-control bg-black px-3.5 py-2">
-          <Text variant="smallStrong" tone="paper" className="text-center">
+        <View className="absolute bottom-2 mx-2 rounded-control bg-black px-3.5 py-2">
+          <Text
+            variant="smallStrong"
+            tone="paper"
+            maxFontSizeMultiplier={1.2}
+            className="text-center">
             {t('scan.hint')}
           </Text>
         </View>
