@@ -22,7 +22,12 @@ export function EventFacts({ event }) {
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <DayTile day={event.startDate} />
-        <Text role="heading" aria-level={2} variant="heading" className="flex-1">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          maxFontSizeMultiplier={1.4}
+          className="min-w-0 flex-1">
           {event.name}
         </Text>
       </View>

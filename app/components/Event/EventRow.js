@@ -27,20 +27,17 @@ export const EventRow = memo(function EventRow({ event, children }) {
           <Text variant="strong" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="small" tone="quiet">
-            {daysOf(event, (day) => shortDay(day, today))}
-          </Text>
-          <Text variant="small" tone="quiet" numberOfLines={1}>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="small" tone="quiet" className="max-w-full">
+              {daysOf(event, (day) => shortDay(day, today))}
+            </Text>
+            {isGoing && <Badge tone="good" text={t('events.going')} />}
+          </View>
+          <Text variant="small" tone="quiet" numberOfLines={2}>
             {[distance, `${city}, ${country}`].filter(Boolean).join(' · ')}
           </Text>
         </View>
-        <View>
-          {isGoing ? (
-            <Badge tone="good" text={t('events.going')} />
-          ) : (
-            <Icon name="chevron-right" size={18} tone="quiet" />
-          )}
-        </View>
+        <Icon name="chevron-right" size={18} tone="quiet" />
       </Tap>
       {children}
     </Card>

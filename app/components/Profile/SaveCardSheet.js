@@ -22,13 +22,7 @@ const FORMATS = {
 function Poster({ user, format }) {
   return (
     <StitchedCard className={`flex-1 justify-center px-7 ${format.room}`}>
-      <NamePlate
-        person={user}
-        avatarSize={60}
-
-        numberOfLines={2}
-        allowFontScaling={false}
-      />
+      <NamePlate person={user} avatarSize={60} numberOfLines={2} allowFontScaling={false} />
       <View className="my-3">
         <LinkCode link={user.shareUrl} size={format.code} />
       </View>

@@ -1,4 +1,5 @@
 import { openURL } from 'expo-linking';
+import { View } from 'react-native';
 import { describeSocial } from '../../../core/profiles/socials';
 import { socialIcon } from '../../constants/socialIcons';
 import { t } from '../../utils/i18n';
@@ -17,10 +18,12 @@ export function SocialLink({ social }) {
       className="flex-row items-center gap-2.5"
       onPress={() => openURL(url).catch(() => showToast(t('profile.code.failed')))}>
       <Icon name={socialIcon(network)} size={18} tone="accent-ink" />
-      <Text variant="strong">{name}</Text>
-      <Text tone="quiet" className="min-w-0 flex-1 text-right">
-        {label}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap justify-between gap-x-2.5">
+        <Text variant="strong">{name}</Text>
+        <Text tone="quiet" className="max-w-full">
+          {label}
+        </Text>
+      </View>
       <Icon name="arrow-up-right" size={18} tone="quiet" />
     </Card>
   );

@@ -44,7 +44,7 @@ main svg {
 }
 h1 {
   margin-top: 12px;
-  font-size: 1.65rem;
+  font-size: min(1.65rem, 4vw + 0.6rem);
   line-height: 1.25;
 }
 h2 {
