@@ -7,6 +7,8 @@ export const SLUG_PATTERN = new RegExp(`^[${SLUG_ALPHABET}]{${SLUG_LENGTH}}$`);
 // What the largest QR code holds.
 const MAX_TEXT_LENGTH = 7089;
 const PROFILE_ADDRESS = /^(?:https?:\/\/)?([^/?#]+)\/(?:app\/)?u\/([0-9a-z]+)\/?(?:[?#].*)?$/;
+// Japanese puts no space around a link, and neither does "Find me:https://…" or an emoji.
+const BETWEEN_WORDS = /[^!-~]+|:(?=https?:)/;
 const WRAPPING = /^[<("']+|[>)"'.,!]+$/g;
 
 export const profilePath = (shareSlug) => `/u/${shareSlug}`;
@@ -26,7 +28,7 @@ export const tidySlug = (typed) => typed.toLowerCase().replace(/o/g, '0').replac
 export function readProfileLink(text, ownUrls) {
   const foreign = text.slice(0, MAX_TEXT_LENGTH).trim();
   const ownHosts = ownUrls.filter(Boolean).map((url) => new URL(url).host);
-  for (const word of foreign.toLowerCase().split(/\s+/)) {
+  for (const word of foreign.toLowerCase().split(BETWEEN_WORDS)) {
     const [, host, typed = ''] = PROFILE_ADDRESS.exec(word.replace(WRAPPING, '')) ?? [];
     const shareSlug = tidySlug(typed);
     if (ownHosts.includes(host) && SLUG_PATTERN.test(shareSlug)) return { shareSlug };

@@ -21,6 +21,8 @@ test('a link reads back as its slug', () => {
 test('a link is found as people paste and type it', () => {
   for (const text of [
     `planner.example/u/${SLUG}`,
+    `プロフィールはこちら→${HOME}/u/${SLUG}。`,
+    `Find me:${HOME}/u/${SLUG}🧵`,
     `HTTPS://PLANNER.EXAMPLE/U/${SLUG.toUpperCase()}`,
     `${HOME}/u/${SLUG}/?igshid=1#top`,
     `${HOME}/app/u/${SLUG}`,
