@@ -1,7 +1,5 @@
 import { isGoingSoon } from '../sync/going.js';
 
-export const MAX_BROUGHT = 100;
-
 /** A plan with changes made. It keeps the event's headline, for when there is no signal. */
 export function planFor({ id, name, startDate, endDate, venue, city }, plan, changes) {
   return { ...plan, id, event: { name, startDate, endDate, venue, city }, ...changes };

@@ -14,6 +14,7 @@ import {
 
 export const MAX_LENGTH = { character: 80, series: 80, title: 200, piece: 40, notes: 2000 };
 export const MAX_TASK_IMAGES = 6;
+export const MAX_BROUGHT = 100;
 export const REFERENCE_CATEGORIES = ['costume', 'prop', 'makeup'];
 
 const MINUTES_IN_A_YEAR = 366 * 24 * 60;
@@ -68,7 +69,7 @@ export const referenceSchema = z.object({
 export const eventPlanSchema = z.object({
   id,
   going: z.boolean().default(false),
-  projectIds: z.array(id).max(100).default([]),
+  projectIds: z.array(id).max(MAX_BROUGHT).default([]),
   event: z.object({
     name: requiredText(120),
     startDate: day,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { MAX_BROUGHT } from '../../../core/events/plans';
+import { MAX_BROUGHT } from '../../../core/records/schemas';
 import { savePlan } from '../../actions/events';
 import { useStash } from '../../hooks/useStash';
 import { navigationRef } from '../../navigation/navigationRef';
