@@ -181,7 +181,7 @@ test('with no camera, a picture or a link will do, and a hanging connection lose
   await expect(shown(page, 'Achievement unlocked')).toBeHidden();
   await button(page, 'Met 2').click();
   await expect(shown(page, 'Achievement unlocked')).toBeVisible();
-  await expect(button(page, /Moth & Thimble @moth_thimble/)).toBeVisible();
+  await expect(button(page, /Moth & Thimble .* @moth_thimble/)).toBeVisible();
 });
 
 test('searching, cancelling, declining, reporting, blocking and unblocking', async ({

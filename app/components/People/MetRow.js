@@ -38,7 +38,7 @@ export const MetRow = memo(function MetRow({ met }) {
     <PersonRow
       person={met.person}
       title={name}
-      detail={[handle, moment(met.metAt)].filter(Boolean).join(' · ')}
+      detail={[moment(met.metAt), handle].filter(Boolean).join(' · ')}
       end={add}
       onPress={() => openMeeting(met)}>
       {Boolean(met.note || BADGE_TONES[state]) && (

@@ -15,7 +15,7 @@ export function ReferenceGrid({ references, tagged, readOnly, ...list }) {
         onPress={() => viewReferences({ references, startAt: index, readOnly })}>
         {tagged && (
           <View className="rounded-badge bg-card px-2 py-0.5">
-            <Text variant="tiny" numberOfLines={1}>
+            <Text variant="tiny" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {t(`references.categories.${item.category}`)}
             </Text>
           </View>
