@@ -13,10 +13,9 @@ import { launch } from './store/launch';
 import { usePreferences } from './store/preferences';
 import { queryClient } from './store/queryClient';
 import { ThemeProvider } from './theme/ThemeProvider';
+import { afterPaint } from './utils/afterPaint';
 
 SplashScreen.preventAutoHideAsync();
-
-const afterPaint = (work) => requestAnimationFrame(() => setTimeout(work));
 
 /** The screens, and once the first is painted, whatever can wait for it. */
 function Shell() {

@@ -10,4 +10,4 @@ let launching;
  * not keep the plans from showing.
  */
 export const launch = () =>
-  (launching ??= Promise.allSettled([openStash(), openPreferences(), loadAsync(fonts)]));
+  (launching ??= Promise.allSettled([openPreferences(), openStash(), loadAsync(fonts)]));

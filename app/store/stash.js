@@ -8,7 +8,7 @@ const userIdOf = (session) => session.user?.id ?? null;
 
 async function open() {
   // The guest's shelf is needed with an account too, and is all there is to show without a session.
-  await Promise.allSettled([stash.open(), openSession()]);
+  await Promise.allSettled([openSession(), stash.open()]);
   useSession.subscribe((session, before) => {
     if (userIdOf(session) !== userIdOf(before)) stash.open(userIdOf(session));
   });

@@ -1,6 +1,7 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import App from '../App';
 import { continueAsGuest, openSession, startSession } from '../store/session';
+import { afterPaint } from '../utils/afterPaint';
 
 /**
  * Mounts the whole app and waits for its first screen: Welcome, or Home `as` 'guest' or an account
@@ -13,5 +14,7 @@ export async function renderApp({ as } = {}) {
   }
   render(<App />);
   await screen.findAllByRole('button');
+  // Toasts and background work start after the first paint.
+  await act(() => new Promise(afterPaint));
   return userEvent.setup();
 }

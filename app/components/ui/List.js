@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useRefreshControl } from './useRefreshControl';
 
 const MARGINS = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 32 };
@@ -21,7 +21,7 @@ export function List({ onRefresh, underButton, ...props }) {
   return (
     <FlashList
       drawDistance={drawDistance}
-      onLoad={() => setDrawDistance(DRAWN_AHEAD)}
+      onLoad={() => startTransition(() => setDrawDistance(DRAWN_AHEAD))}
       overrideProps={BATCHES}
       keyExtractor={idOf}
       keyboardShouldPersistTaps="handled"
