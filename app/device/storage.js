@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+// multiGet compares every key with every other, which takes seconds for thousands at once.
+const KEYS_PER_READ = 250;
+
 const prefixOf = (shelf) => `stash/${shelf}/`;
 
 /** Texts by shelf and key. Only this process writes them, so a write never clashes. */
@@ -7,7 +10,10 @@ export const storage = {
   async read(shelf) {
     const prefix = prefixOf(shelf);
     const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-    const rows = await AsyncStorage.multiGet(keys);
+    const rows = [];
+    for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
+      rows.push(...(await AsyncStorage.multiGet(keys.slice(start, start + KEYS_PER_READ))));
+    }
     return rows.map(([key, text]) => [key.slice(prefix.length), text ?? '']);
   },
 
