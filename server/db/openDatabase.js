@@ -8,6 +8,8 @@ export const SQLITE_FILE = 'planner.sqlite';
 
 // Inside the 20 seconds that the app waits, so that it hears the cause.
 const QUERY_TIMEOUT_MS = 15_000;
+// One large push fills the default log of 1,000 pages, and would wait while it is copied back.
+const LOG_PAGES = 4000;
 const STATEMENTS_KEPT = 500;
 const LONGEST_STATEMENT_KEPT = 2000;
 
@@ -40,6 +42,9 @@ async function sqliteDialect({ databaseUrl, dataDir }) {
   const database = new SQLite(databaseUrl ?? path.join(dataDir, SQLITE_FILE));
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
+  database.pragma(`wal_autocheckpoint = ${LOG_PAGES}`);
+  // A statement of many rows would otherwise copy each page it touches to a temporary file.
+  database.pragma('temp_store = MEMORY');
   database.pragma('foreign_keys = ON');
   reuseStatements(database);
   return new SqliteDialect({ database });

@@ -1,8 +1,10 @@
 import { min } from 'date-fns/min';
+import { SEND_WHOLE } from '../../core/sync/partialEdits.js';
 import { beats, sameContent, sameVersion, stampAfter, stampOf } from '../../core/sync/versions.js';
 import { isDone, withStatus } from '../../core/tasks.js';
 import { say } from './messages.js';
 import { accessProblem, exceedsProjectLimit, refuse, stateProblem } from './permissions.js';
+import { completeEdit } from './readEdit.js';
 import { DELETED, LIVE, versionOf, WITH_PROJECT } from './records.js';
 
 // The app corrects its own stamps. This stops any other client from locking a record.
@@ -85,13 +87,7 @@ function storeArchived(batch, edit, stored) {
   return { status: 200, code: 'project_limit', message, record: archived.record };
 }
 
-/** Applies one checked edit to the batch, and returns its result for the sender. */
-export function judgeEdit(batch, given) {
-  const stored = batch.get(given.key);
-  if (given.bare && !stored) return { status: 200 };
-  const denied = accessProblem(batch, given, stored);
-  if (denied) return denied;
-
+function judgeAllowed(batch, given, stored) {
   let edit = withServerFields(batch, given, stored);
   const held = stored && versionOf(stored);
   if (stampOf(edit) > batch.now.getTime() + MAX_STAMP_LEAD_MS) {
@@ -111,4 +107,19 @@ export function judgeEdit(batch, given) {
   return edit.amended
     ? { status: 200, record: edit.record, deleted: edit.deleted }
     : { status: 200 };
+}
+
+// An outsider gets the same answer whatever is stored, so a guess at its stamp reveals nothing.
+function judgePartial(batch, given, stored) {
+  const whole = completeEdit(given, stored);
+  const isAllowed = whole && !accessProblem(batch, whole, stored);
+  return isAllowed ? judgeAllowed(batch, whole, stored) : refuse(SEND_WHOLE, 'send_whole');
+}
+
+/** Applies one checked edit to the batch, and returns its result for the sender. */
+export function judgeEdit(batch, given) {
+  const stored = batch.get(given.key);
+  if (given.fields) return judgePartial(batch, given, stored);
+  if (given.bare && !stored) return { status: 200 };
+  return accessProblem(batch, given, stored) ?? judgeAllowed(batch, given, stored);
 }

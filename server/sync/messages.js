@@ -3,6 +3,8 @@ import { defineMessages } from '../../core/messages.js';
 export const say = defineMessages('sync', {
   account_deleted: 'This account has been deleted.',
   unknown_kind: 'The server does not know this kind of record.',
+  not_partial: 'Only an edit to a task can be partial.',
+  send_whole: 'Send this edit again with its whole record.',
   newer_version: 'A newer version was saved first.',
   not_yours: 'This belongs to someone else.',
   no_project: 'Its project is gone, or is no longer shared with you.',

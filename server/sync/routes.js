@@ -24,6 +24,7 @@ const pushBody = z.object({
         kind: unchecked(KINDS.join(', ')),
         record: record.optional(),
         deleted: unchecked('true to delete the record'),
+        partial: unchecked('true when a task’s `record` leaves out the fields that did not change'),
         baseUpdatedAt: unchecked('The stamp of the version that the edit was made on'),
         baseCursor: unchecked('For a deleted project, the cursor at which it was deleted'),
       })
@@ -87,8 +88,8 @@ export default async function syncRoutes(app) {
       bodyLimit: BODY_LIMIT,
       schema: {
         summary: 'Store queued edits. Each gets its own status',
-        body: pushBody,
-        response: { 200: z.object({ results: z.array(result) }) },
+        body: z.compile(pushBody),
+        response: { 200: z.compile(z.object({ results: z.array(result) })) },
       },
     },
     async (request) => ({ results: await pushEdits(app, request.user.id, request.body) })

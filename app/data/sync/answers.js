@@ -23,6 +23,9 @@ const resultsSchema = z.object({ results: z.array(resultSchema) });
 export const readPage = (answer) => pageSchema.parse(answer);
 export const readResults = (answer) => resultsSchema.parse(answer).results;
 
+/** Compiles the checks that a first sync needs, for a device that is waiting for its first page. */
+export const prepareToRead = () => ['project', 'task'].forEach(quickSchemaOf);
+
 /** A version from the server, or null when this app cannot read it. */
 export function readVersion(kind, { record, deleted = false }) {
   const parsed = KINDS.includes(kind) ? quickSchemaOf(kind).safeParse(record) : null;

@@ -182,3 +182,28 @@ test('a refused project is restored together with its tasks', async () => {
   const [copy] = other.stash.list('project');
   assert.deepEqual([other.stash.tasksOf(copy.id)[0].title, notesOn(other)], ['Cape', []]);
 });
+
+test('an edit travels as its changed fields, and whole when the task has moved on', async () => {
+  const { a, b, task } = await twoDevices(server);
+  const sent = [];
+  b.link = (send, { body }) => {
+    if (body) sent.push(body.edits[0].record);
+    return send();
+  };
+  b.edit('task', task.id, { cost: '10' });
+  await syncAll(b, a);
+  assert.deepEqual(Object.keys(sent.pop()), ['id', 'cost', 'completedAt', 'updatedAt']);
+  assert.deepEqual(a.stash.get('task', task.id), b.stash.get('task', task.id));
+
+  a.edit('task', task.id, { title: 'Long wig' });
+  aMinuteLater();
+  const later = b.edit('task', task.id, { cost: '12' });
+  // A's edit arrives between B's pull and B's push.
+  b.link = async (send, { body }) => {
+    if (body) await syncAll(a);
+    return send();
+  };
+  await syncAll(b, a);
+  assert.deepEqual(a.stash.get('task', task.id), later);
+  assert.deepEqual(notesOn(a), [['replaced', 'Long wig']]);
+});

@@ -1,4 +1,4 @@
-import { readPage } from './answers.js';
+import { prepareToRead, readPage } from './answers.js';
 import { applyChange, applyNotice, offerEverything } from './pulled.js';
 
 const TIMEOUT_MS = 30_000;
@@ -49,6 +49,7 @@ export function createPuller({ shelf, ownerId, http, sender, onNotice }) {
   /** Pulls until nothing is left, first waiting up to `wait` seconds for something new. */
   async function pull(wait, signal) {
     let next = request(cursor, wait, signal);
+    if (!cursor) setTimeout(prepareToRead);
     while (next) {
       const asked = next;
       const page = await asked.answer;

@@ -1,3 +1,4 @@
+import { changedFields, SEND_WHOLE } from '../../../core/sync/partialEdits.js';
 import { inSendingOrder, MAX_EDITS } from '../../../core/sync/protocol.js';
 import { earlierOf, sameContent, sameVersion, stampAfter } from '../../../core/sync/versions.js';
 import { versionOf } from '../stash/edits.js';
@@ -25,9 +26,18 @@ function markSent(shelf, entry, now) {
   return sent;
 }
 
-const toEdit = ({ kind, record, deleted, unsent }) => ({
+// One that was sent before goes whole, since the server may no longer hold its base.
+function canGoInPart({ kind, record, deleted, unsent }) {
+  const base = unsent.onServer;
+  if (kind !== 'task' || deleted || unsent.sentUpdatedAt || !base || base.deleted) return false;
+  const { updatedAt, projectId } = base.record;
+  return updatedAt === unsent.baseUpdatedAt && projectId === record.projectId;
+}
+
+const toEdit = ({ kind, record, deleted, unsent }, partial) => ({
   kind,
-  record,
+  record: partial ? changedFields(unsent.onServer.record, record) : record,
+  partial: partial || undefined,
   deleted: deleted || undefined,
   baseUpdatedAt: unsent.baseUpdatedAt ?? undefined,
   baseCursor: unsent.baseCursor,
@@ -69,9 +79,9 @@ function settle(shelf, sent, result) {
 
 /** Sends a shelf's unsent edits until none is left. */
 export async function pushAll({ shelf, http, sender, signal }) {
-  async function send(entries) {
+  async function send(edits) {
     const { deviceId, id: senderId } = sender;
-    const { body, headers } = encodeBody({ deviceId, senderId, edits: entries.map(toEdit) }, http);
+    const { body, headers } = encodeBody({ deviceId, senderId, edits }, http);
     const answer = http.post('/sync', body, { headers, signal, timeout: TIMEOUT_MS });
     // The marks are stored while the request travels.
     setTimeout(shelf.flush);
@@ -81,12 +91,12 @@ export async function pushAll({ shelf, http, sender, signal }) {
   let size = MAX_EDITS;
   while (shelf.views.unsent.size > 0 && !signal.aborted) {
     const now = shelf.now();
-    const entries = inSendingOrder(shelf.views.unsent.values())
-      .slice(0, size)
-      .map((entry) => markSent(shelf, entry, now));
+    const queued = inSendingOrder(shelf.views.unsent.values()).slice(0, size);
+    const entries = queued.map((entry) => markSent(shelf, entry, now));
+    const edits = entries.map((entry, index) => toEdit(entry, canGoInPart(queued[index])));
     let results;
     try {
-      results = await send(entries);
+      results = await send(edits);
     } catch (error) {
       sender.renew();
       if (!isRefusal(error) || ![400, 413].includes(error.status)) throw error;
@@ -98,14 +108,15 @@ export async function pushAll({ shelf, http, sender, signal }) {
     if (signal.aborted) return;
     if (results.some(({ status, record }) => status !== 200 || record)) sender.renew();
 
-    const isFinal = (result) => result?.status === 200 || refusesItem(result?.status);
-    entries.forEach(
-      (entry, index) => isFinal(results[index]) && settle(shelf, entry, results[index])
-    );
+    let allAnswered = true;
+    entries.forEach((entry, index) => {
+      const status = results[index]?.status;
+      if (status === SEND_WHOLE && edits[index].partial) return;
+      if (status === 200 || refusesItem(status)) settle(shelf, entry, results[index]);
+      else allAnswered = false;
+    });
     shelf.commit();
-    if (!entries.every((_, index) => isFinal(results[index]))) {
-      throw new Error('The server left some edits unanswered.');
-    }
+    if (!allAnswered) throw new Error('The server left some edits unanswered.');
     size = Math.min(size * 2, MAX_EDITS);
   }
 }
