@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { brotliCompressSync } from 'node:zlib';
+import { signUp } from '../testing/signUp.js';
 import { startTestServer } from '../testing/startTestServer.js';
 
 const SCRIPT = `index-${'0a'.repeat(16)}.js`;
@@ -33,6 +34,12 @@ test('a hashed file is sent precompressed and kept for good', async () => {
   });
   assert.deepEqual([String(body), headers.get('content-encoding')], ['start()', 'br']);
   assert.match(headers.get('cache-control'), /immutable/);
+});
+
+test("an account's answers are never cached", async () => {
+  const { token } = await signUp(server);
+  const { status, headers } = await server.get('/me', { token });
+  assert.deepEqual([status, headers.get('cache-control')], [200, 'no-store']);
 });
 
 test('other addresses get a refusal, and no file from outside the build', async () => {

@@ -31,6 +31,11 @@ function helmetOptions({ publicUrl }) {
   };
 }
 
+// A phone's own HTTP cache would keep an account's answers on disk after signing out.
+async function forbidCaching(request, reply) {
+  if (request.headers.authorization) reply.header('cache-control', 'no-store');
+}
+
 /** Security headers, rate limits, and the limits that hold for all input. */
 export async function protect(app) {
   await app.register(helmet, helmetOptions(app.config));
@@ -45,5 +50,6 @@ export async function protect(app) {
     errorResponseBuilder: (request, { after }) =>
       new Refusal(429, 'rate_limited', say('rateLimited', { after })),
   });
+  app.addHook('onRequest', forbidCaching);
   limitInput(app);
 }
