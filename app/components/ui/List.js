@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { startTransition, useState } from 'react';
+import { useState } from 'react';
+import { afterPaint } from '../../utils/afterPaint';
 import { useRefreshControl } from './useRefreshControl';
 
 const MARGINS = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 32 };
@@ -21,7 +22,7 @@ export function List({ onRefresh, underButton, ...props }) {
   return (
     <FlashList
       drawDistance={drawDistance}
-      onLoad={() => startTransition(() => setDrawDistance(DRAWN_AHEAD))}
+      onLoad={() => afterPaint(() => setDrawDistance(DRAWN_AHEAD))}
       overrideProps={BATCHES}
       keyExtractor={idOf}
       keyboardShouldPersistTaps="handled"
