@@ -11,8 +11,9 @@ import { useAfterTaps } from './useAfterTaps';
 // An account's first pull may be about to bring the very achievement that would be cheered.
 const isCatchingUp = ({ phase, caughtUp }) => !caughtUp && ['saved', 'waiting'].includes(phase);
 
-// A cheer would cover "Add friend" on the very first scan.
-const isScanning = () => navigationRef.getCurrentRoute()?.name === 'Scan';
+// A cheer would cover "Add friend" on the very first scan, or the code or sign-in that follows.
+const wouldBeInTheWay = () =>
+  ['Scan', 'MyCode', 'SignIn'].includes(navigationRef.getCurrentRoute()?.name);
 
 function cheer([first, ...more]) {
   if (!first) return;
@@ -31,7 +32,7 @@ export function useAchievementWatch() {
   useEffect(() => {
     let isOwed = false;
     function checkIfOwed() {
-      if (!isOwed || isScanning() || isCatchingUp(useSync.getState())) return;
+      if (!isOwed || wouldBeInTheWay() || isCatchingUp(useSync.getState())) return;
       isOwed = false;
       checkSoon();
     }
