@@ -43,7 +43,8 @@ test('a profile is filled in, previewed, and seen by a stranger with no script',
   await openAs(page, account);
   await button(page, 'Profile').click();
   await screenshot(page, 'profile-new');
-  await button(page, 'Edit profile').click();
+  await button(page, 'My QR code').click();
+  await button(page, 'Add them').click();
 
   await field(page, 'Username').fill('wanted');
   await expect(page.getByText('@wanted is taken.')).toBeVisible();
@@ -90,6 +91,8 @@ test('a profile is filled in, previewed, and seen by a stranger with no script',
   await goOnline(page);
   await button(page, 'Save').click();
   await expect(page.getByText('Profile saved')).toBeVisible();
+  await expect(button(page, 'Add them')).toBeHidden();
+  await button(page, 'Close').click();
   await expect(page.getByRole('link', { name: 'Twitch: @moththimble' })).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'profile');

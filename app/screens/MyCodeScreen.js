@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AccountNeeded } from '../components/Account/AccountNeeded';
+import { BareProfileNotice } from '../components/Profile/BareProfileNotice';
 import { BrightCode } from '../components/Profile/BrightCode';
 import { CodeActions, ReachNote } from '../components/Profile/CodeActions';
 import { CodeCard } from '../components/Profile/CodeCard';
@@ -37,6 +38,7 @@ function Content({ user, show }) {
   return (
     <>
       <CodeCard user={user} onEnlarge={() => show('bright')} />
+      <BareProfileNotice user={user} />
       <ReachNote isLocal={user.shareUrlIsLocal} />
       <CodeActions link={link} onSaveCard={() => show('save')} onPrint={() => show('print')} />
     </>

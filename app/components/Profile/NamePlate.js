@@ -2,7 +2,7 @@ import { t } from '../../utils/i18n';
 import { Avatar } from '../People/Avatar';
 import { Text } from '../ui/Text';
 
-const LONG_NAME = 20;
+const LONG_NAME = 15;
 // Any larger, and names break mid-word and push the QR code off a small screen.
 const MAX_SCALE = 1.5;
 

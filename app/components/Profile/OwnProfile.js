@@ -6,8 +6,8 @@ import { useShowcase } from '../../hooks/useShowcase';
 import { t } from '../../utils/i18n';
 import { Button } from '../ui/Button';
 import { Mascot } from '../ui/Mascot';
-import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { BareProfileNotice } from './BareProfileNotice';
 import { ProfileView } from './ProfileView';
 import { StitchedCard } from './StitchedCard';
 
@@ -33,15 +33,12 @@ function SharingButtons({ onShare }) {
 }
 
 export function OwnProfile({ user }) {
-  const { navigate } = useNavigation();
   const link = useShareLink();
   const showcase = useShowcase(user.showcaseProjectIds);
-  const isBare = !user.avatarKey && user.socials.length === 0;
-  const finish = { title: t('profile.finish.action'), onPress: () => navigate('ProfileEdit') };
   return (
     <ProfileView profile={{ ...user, showcase }}>
       <SharingButtons onShare={link.share} />
-      {isBare && <Notice icon="tag" text={t('profile.finish.text')} action={finish} />}
+      <BareProfileNotice user={user} />
     </ProfileView>
   );
 }
