@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
 import { KINDS } from '../../core/records/kinds.js';
 import { MAX_EDITS, MAX_WAIT_SECONDS } from '../../core/sync/protocol.js';
@@ -8,6 +9,7 @@ import { pageAsJson, readPage } from './pull.js';
 import { pushEdits } from './push.js';
 
 const BODY_LIMIT = 8_000_000;
+const JSON_TYPE = 'application/json; charset=utf-8';
 
 const name = z.string().min(1).max(64).optional();
 const senderId = name.describe('A pull with this id leaves out the task edits pushed with it');
@@ -74,6 +76,8 @@ async function waitForPage(app, request, reply) {
       if (hasNews(found) || Date.now() >= deadline || !(await watcher.woken)) return found;
       await requireStillSignedIn(app, request);
       since = found.cursor;
+      // The request that woke this one is answered first.
+      await setImmediate();
     } finally {
       watcher.stop();
     }
@@ -89,10 +93,15 @@ export default async function syncRoutes(app) {
       schema: {
         summary: 'Store queued edits. Each gets its own status',
         body: z.compile(pushBody),
-        response: { 200: z.compile(z.object({ results: z.array(result) })) },
+        response: { 200: z.object({ results: z.array(result) }) },
       },
     },
-    async (request) => ({ results: await pushEdits(app, request.user.id, request.body) })
+    async (request, reply) => {
+      const results = await pushEdits(app, request.user.id, request.body);
+      // As text, the answer skips a second check of records that have just passed one.
+      reply.type(JSON_TYPE);
+      return JSON.stringify({ results });
+    }
   );
 
   app.get(
@@ -107,7 +116,7 @@ export default async function syncRoutes(app) {
     },
     async (request, reply) => {
       const found = await waitForPage(app, request, reply);
-      reply.type('application/json; charset=utf-8').header('cache-control', 'no-store');
+      reply.type(JSON_TYPE).header('cache-control', 'no-store');
       return pageAsJson(found, app.now());
     }
   );

@@ -10,6 +10,7 @@ import { laterOf } from './pulled.js';
 import { CLOCK_TOLERANCE_MS } from './puller.js';
 
 const TIMEOUT_MS = 60_000;
+const QUICK_ANSWER_MS = 100;
 
 // An edit made while the clock ran fast would beat everything until that time came. It never goes
 // back behind a version that was sent before, which may yet arrive.
@@ -83,8 +84,8 @@ export async function pushAll({ shelf, http, sender, signal }) {
     const { deviceId, id: senderId } = sender;
     const { body, headers } = encodeBody({ deviceId, senderId, edits }, http);
     const answer = http.post('/sync', body, { headers, signal, timeout: TIMEOUT_MS });
-    // The marks are stored while the request travels.
-    setTimeout(shelf.flush);
+    // The marks are stored while the request travels, unless a quick answer clears them first.
+    setTimeout(shelf.flush, QUICK_ANSWER_MS);
     return readResults(await answer);
   }
 
