@@ -3,15 +3,17 @@ import ICAL from 'ical.js';
 import { goingEdit, inDays, seedEvents } from '../server/events/testing/seedEvents.js';
 import { befriend } from '../server/testing/befriend.js';
 import {
+  button,
   costume,
   createAccount,
   expect,
-  expectAccessible,
   goOffline,
   goOnline,
+  look,
   openAs,
   screenshot,
   seedAccount,
+  shown,
   test,
 } from './support/index.js';
 
@@ -24,15 +26,8 @@ const LISTED = [
   { name: 'Spring Photo Walk', startDate: inDays(60) },
 ];
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const checkbox = (page, name) => page.getByRole('checkbox', { name });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const rows = (page) => button(page, /United Kingdom|Brazil|France/);
-
-async function look(page, name) {
-  await expectAccessible(page);
-  await screenshot(page, name);
-}
 
 async function submitEvent(page) {
   await button(page, 'Submit event').click();

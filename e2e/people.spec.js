@@ -3,16 +3,19 @@ import { signUpWithProfile } from '../server/testing/profiles.js';
 import { test } from './support/camera.js';
 import {
   allowFailedRequests,
+  button,
   costume,
   createAccount,
   expect,
-  expectAccessible,
   goOffline,
   goOnline,
+  look,
   openAs,
   screenshot,
   seedAccount,
+  shown,
   signInByEmail,
+  tab,
 } from './support/index.js';
 
 const WREN = { username: 'satin_wren', displayName: 'Satin Wren' };
@@ -22,15 +25,7 @@ const MOTH = {
   bio: 'Armour, wigs and gold trim.',
 };
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const tab = (page, name) => page.getByRole('tab', { name, exact: typeof name === 'string' });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const scanResult = (page) => page.getByRole('status', { name: 'Scan result' });
-
-async function look(page, name) {
-  await expectAccessible(page);
-  await screenshot(page, name);
-}
 
 async function showCode(page, account) {
   await openAs(page, account, '/app/my-code');

@@ -1,9 +1,9 @@
-import { controls } from './planning/controls.js';
 import { NOW, wardrobe } from './planning/wardrobe.js';
 import {
+  controls,
   expect,
-  expectAccessible,
   goOffline,
+  look,
   openAsGuest,
   screenshot,
   test,
@@ -14,11 +14,6 @@ async function openWardrobe(page, pathOf = () => '/') {
   await page.clock.install({ time: NOW });
   await openAsGuest(page, edits, pathOf(archerId));
   return controls(page);
-}
-
-async function look(page, name) {
-  await screenshot(page, name);
-  await expectAccessible(page);
 }
 
 test('pieces show their own progress and cost, and can be renamed and suggested', async ({

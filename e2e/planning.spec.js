@@ -1,15 +1,7 @@
 import sharp from 'sharp';
 import { palettes } from '../core/theme/palette.js';
-import { controls } from './planning/controls.js';
 import { NOW, wardrobe } from './planning/wardrobe.js';
-import {
-  costume,
-  expect,
-  expectAccessible,
-  openAsGuest,
-  screenshot,
-  test,
-} from './support/index.js';
+import { controls, costume, expect, look, openAsGuest, test } from './support/index.js';
 
 const rgb = (hex) =>
   `rgb(${hex
@@ -22,11 +14,6 @@ const tenProjects = () =>
 async function openCostume(page, fields) {
   const edits = costume(fields);
   await openAsGuest(page, edits, `/app/projects/${edits[0].record.id}`);
-}
-
-async function look(page, name) {
-  await screenshot(page, name);
-  await expectAccessible(page);
 }
 
 test('acceptance 1: a new guest creates a project, and finds it after a restart', async ({

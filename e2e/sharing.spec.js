@@ -4,9 +4,11 @@ import { plainPicture } from '../server/testing/pictures.js';
 import { pushBuild, signUpWithProfile } from '../server/testing/profiles.js';
 import {
   allowFailedRequests,
+  button,
   createAccount,
   expect,
   expectAccessible,
+  field,
   goOffline,
   goOnline,
   openAs,
@@ -22,8 +24,6 @@ const BUILDS = [
 ];
 const PIXELS_PER_MM = 96 / 25.4;
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const expectCode = async (picture, text) =>
   expect(await readQr(picture)).toEqual({ text, margin: 4 });
 

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { listRecords } from '../server/sync/records.js';
-import { controls } from './planning/controls.js';
 import {
   allowFailedRequests,
+  controls,
   costume,
   createAccount,
   expect,

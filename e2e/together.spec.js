@@ -1,25 +1,19 @@
 import { aCrew } from '../server/testing/crew.js';
 import { befriend } from '../server/testing/befriend.js';
-import { controls } from './planning/controls.js';
 import {
+  controls,
   costume,
   createAccount,
   expect,
-  expectAccessible,
   goOffline,
   goOnline,
+  look,
   openAs,
   openAsGuest,
-  screenshot,
   seedAccount,
   signInByEmail,
   test,
 } from './support/index.js';
-
-async function look(page, name) {
-  await expectAccessible(page);
-  await screenshot(page, name);
-}
 
 async function openRegistered(page, account, path) {
   const registered = page.waitForResponse('**/push/register');

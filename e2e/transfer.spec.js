@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import {
+  button,
   costume,
   createAccount,
   expect,
@@ -12,8 +13,6 @@ import {
   seedAccount,
   test,
 } from './support/index.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 
 async function chooseFile(page, buttonName, name, buffer) {
   const chooser = page.waitForEvent('filechooser');

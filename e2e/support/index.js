@@ -1,9 +1,8 @@
 export { expect } from '@playwright/test';
 export { signUp as createAccount } from '../../server/testing/signUp.js';
+export { button, controls, field, shown, tab } from './controls.js';
 export { test } from './fixtures.js';
-export { expectAccessible, screenshot } from './looks.js';
-export { LAUNCH_OPTIONS } from './phone.js';
-export { printedCode } from './printedCode.js';
+export { expectAccessible, look, screenshot } from './looks.js';
 export { allowFailedRequests, goOffline, goOnline } from './problems.js';
 export { costume, seedAccount } from './records.js';
-export { openAs, openAsGuest, signInByEmail, signUp } from './session.js';
+export { openAs, openAsGuest, signInByEmail } from './session.js';

@@ -59,3 +59,8 @@ export async function screenshot(page, name) {
     path.join(folder, `${name}.png`)
   );
 }
+
+export async function look(page, name) {
+  await expectAccessible(page);
+  await screenshot(page, name);
+}

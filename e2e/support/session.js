@@ -52,10 +52,3 @@ export async function signInByEmail(page, server, email) {
   await codeField.fill(printedCode(server.lines, email));
   await expect(codeField).toBeHidden();
 }
-
-/** Goes from a new install to a signed-in Home through the screens. */
-export async function signUp(page, server, email) {
-  await page.goto('/');
-  await page.getByRole('button', { name: 'Create account' }).click();
-  await signInByEmail(page, server, email);
-}
