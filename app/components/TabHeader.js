@@ -14,7 +14,12 @@ export function TabHeader({ title, children }) {
   return (
     <HeaderBar>
       {Boolean(title) && (
-        <Text role="heading" variant="title" numberOfLines={1} className="flex-1 pl-0.5">
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={1.2}
+          numberOfLines={1}
+          className="flex-1 pl-0.5">
           {title}
         </Text>
       )}

@@ -43,7 +43,7 @@ export function TypeChart({ shares, purse, onOpen }) {
         {shares.map(({ key, forecast }) => (
           <Tap
             key={key}
-            className="flex-row flex-wrap content-center items-center gap-x-2"
+            className="flex-row flex-wrap content-center items-center justify-end gap-x-2"
             onPress={() => onOpen('type', key)}>
             <Icon name={TYPE_ICONS[key]} size={16} tone={key} />
             <Text variant="smallStrong" tone={key} className="grow">

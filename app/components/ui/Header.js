@@ -16,7 +16,11 @@ export function Header({ title, subtitle, children }) {
       <IconButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />
       <View className="flex-1 px-1">
         {Boolean(title) && (
-          <Text role="heading" variant="heading" numberOfLines={subtitle ? 1 : 2}>
+          <Text
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={1.2}
+            numberOfLines={subtitle ? 1 : 2}>
             {title}
           </Text>
         )}

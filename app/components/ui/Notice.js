@@ -11,16 +11,18 @@ export function Notice({ text, tone = 'accent-ink', icon = 'info', action, class
       role={tone === 'danger' ? 'alert' : undefined}
       className={`flex-row items-center gap-2.5 rounded-control px-3 ${tintOf(tone)} ${className}`}>
       <Icon name={icon} size={18} tone={tone} />
-      <Text variant="small" className="flex-1 py-2.5">
-        {text}
-      </Text>
-      {action && (
-        <Tap className="max-w-[40%] justify-center" onPress={action.onPress}>
-          <Text variant="smallStrong" tone={tone} className="text-right underline">
-            {action.title}
-          </Text>
-        </Tap>
-      )}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2.5">
+        <Text variant="small" className="min-w-0 shrink grow basis-32 py-2.5">
+          {text}
+        </Text>
+        {action && (
+          <Tap className="max-w-full justify-center" onPress={action.onPress}>
+            <Text variant="smallStrong" tone={tone} className="text-right underline">
+              {action.title}
+            </Text>
+          </Tap>
+        )}
+      </View>
     </View>
   );
 }
