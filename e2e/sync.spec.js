@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
+import { ACHIEVEMENTS } from '../core/achievements/catalog.js';
 import { listRecords } from '../server/sync/records.js';
 import {
   allowFailedRequests,
@@ -49,7 +50,12 @@ test('acceptance 8: an edit made offline reaches a second device on reconnecting
 }) => {
   const account = await createAccount(server);
   const edits = costume({ tasks: [{ title: 'Wig', dueDate: '2099-02-14', cost: '19.15' }] });
-  await seedAccount(server, account, edits);
+  // With nothing left to unlock, the rename is the only change that waits.
+  const badges = ACHIEVEMENTS.map(({ code }) => ({
+    kind: 'achievement',
+    record: { id: code, unlockedAt: new Date().toISOString() },
+  }));
+  await seedAccount(server, account, [...edits, ...badges]);
   const tablet = await newDevice();
   const [onPhone, onTablet] = [controls(page), controls(tablet)];
   for (const device of [page, tablet]) {
