@@ -2,14 +2,14 @@ import { dateOf, shiftDay } from './days.js';
 import { ownsProject } from './records/owner.js';
 import { isDone } from './tasks.js';
 
-export const REMINDER_HOUR = 9;
+const REMINDER_HOUR = 9;
 // iOS keeps only 64 pending notifications.
-export const MAX_SCHEDULED_REMINDERS = 60;
+const MAX_SCHEDULED_REMINDERS = 60;
 
 const MINUTES_IN_A_DAY = 24 * 60;
 
 /** When a task's reminder fires in the device's time zone, in milliseconds, or null if it has none. */
-export function reminderTime({ dueDate, reminderMinutesBefore }) {
+function reminderTime({ dueDate, reminderMinutesBefore }) {
   if (!dueDate || reminderMinutesBefore === null) return null;
   // Whole days step along the calendar, so that they keep 09:00 across a clock change.
   const day = shiftDay(dueDate, -Math.floor(reminderMinutesBefore / MINUTES_IN_A_DAY));

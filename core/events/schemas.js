@@ -8,7 +8,7 @@ import { readCoordinates } from './coordinates.js';
 export const FLAGS_TO_HIDE = 3;
 export const MAX_EVENT_DAYS = 31;
 export const MAX_CITY_LENGTH = 80;
-export const MAX_INVITED_AT_ONCE = 100;
+const MAX_INVITED_AT_ONCE = 100;
 const MAX_YEARS_AHEAD = 5;
 
 const say = defineMessages('eventRules', {

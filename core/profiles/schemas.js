@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { defineMessages } from '../messages.js';
 import { id, imageKey, requiredText, text } from '../records/fields.js';
-import { SLUG_PATTERN } from './links.js';
 import { plainLine, plainLines } from './plainText.js';
 import { HANDLE_PATTERN, HTTPS_LINK_PATTERN, MAX_SOCIAL_LINK_LENGTH, NETWORKS } from './socials.js';
 
@@ -15,8 +14,6 @@ const say = defineMessages('profiles', {
 });
 
 export const MAX_PROFILE = { displayName: 50, bio: 160, socials: 6, showcase: 6 };
-
-export const shareSlugSchema = z.string().regex(SLUG_PATTERN);
 
 /** Takes `@Name` as `name`. */
 export const usernameSchema = z

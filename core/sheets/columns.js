@@ -7,7 +7,7 @@ const most = (values, test) => values.length > 0 && values.filter(test).length *
 export const looksLikeAmount = (text) =>
   /^[^\p{L}\d]{0,3}\d[\d.,' ]*(?:[^\p{L}\d]{0,2}|[A-Z]{3})$|^[A-Z]{3} ?\d[\d.,']*$/u.test(text);
 const looksLikeDay = (text) => /^\d{1,4}([-/.])\d{1,2}\1\d{1,4}$/.test(text);
-export const looksLikeLink = (text) => /^(?:https?:\/\/|www\.)\S+$/i.test(text);
+const looksLikeLink = (text) => /^(?:https?:\/\/|www\.)\S+$/i.test(text);
 const isTick = (text) => /^(?:true|false|yes|no|x)$/i.test(text);
 
 function fieldByContent(values) {

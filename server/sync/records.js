@@ -1,6 +1,6 @@
 // Projects and tasks are shared between people, so their ids are global. The other kinds belong to
 // one person, and two people can use the same id (an event's, an achievement's code).
-export const isShared = (kind) => kind === 'project' || kind === 'task';
+const isShared = (kind) => kind === 'project' || kind === 'task';
 export const recordKey = (kind, id, ownerId) =>
   isShared(kind) ? `${kind}/${id}` : `${kind}/${id}/${ownerId}`;
 
