@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
+import { Camera } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
@@ -21,9 +22,18 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(async () => null),
-  requestCameraPermissionsAsync: jest.fn(),
-  launchCameraAsync: jest.fn(),
 }));
+jest.mock('expo-camera', () => {
+  const { useEffect, useImperativeHandle } = require('react');
+  function CameraView({ ref, onCameraReady }) {
+    useImperativeHandle(ref, () => ({
+      takePictureAsync: async () => ({ uri: 'file:///shot.jpg' }),
+    }));
+    useEffect(() => void onCameraReady(), [onCameraReady]);
+    return null;
+  }
+  return { CameraView, Camera: { requestCameraPermissionsAsync: jest.fn() } };
+});
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: { manipulate: jest.fn() },
@@ -109,8 +119,7 @@ test('a camera photo is shrunk, kept in the documents directory and shown', asyn
   const user = await renderApp({ as: 'guest' });
   act(() => navigationRef.navigate('References'));
   async function takePhoto({ granted }) {
-    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted });
-    ImagePicker.launchCameraAsync.mockResolvedValue(PICKED);
+    Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted });
     await user.press(await button('Add a reference'));
     await user.press(await button('Take a photo'));
   }
@@ -119,6 +128,7 @@ test('a camera photo is shrunk, kept in the documents directory and shown', asyn
   expect(await screen.findByText(/The camera is off for this app/)).toBeOnTheScreen();
 
   await takePhoto({ granted: true });
+  await user.press(await button('Take it'));
   await user.press(await button('Costume reference 1'));
   await user.press(screen.getByRole('radio', { name: 'Prop' }));
   const [{ storageKey, category }] = stash.list('reference');

@@ -1,3 +1,4 @@
+import { Camera } from 'expo-camera';
 import * as ImagePicker from 'expo-image-picker';
 import { MAX_PICTURE_SIDE } from '../../core/pictures.js';
 import { t } from '../utils/i18n';
@@ -11,12 +12,6 @@ const problem = (code, details) =>
   Object.assign(new Error(t(`pictures.problem.${code}`, details)), { code });
 
 const failWith = (code, details) => () => Promise.reject(problem(code, details));
-
-async function openCamera() {
-  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-  if (!granted) throw problem('camera_denied');
-  return ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }).catch(failWith('no_camera'));
-}
 
 function openLibrary(limit) {
   return ImagePicker.launchImageLibraryAsync({
@@ -44,11 +39,19 @@ async function keepAll(assets) {
  * Resolves to `[{ key, bytes }]`, with each photo re-encoded and stored, or to `[]` on cancel.
  * Rejects with an error whose message is for the user.
  */
-export async function pickPhotos({ source, limit = 1 }) {
-  const { assets } = await (source === 'camera' ? openCamera() : openLibrary(limit));
+export async function pickPhotos(limit) {
+  const { assets } = await openLibrary(limit);
   // Browsers and older Android pickers ignore the limit.
   if (assets?.length > limit) throw problem('too_many', { count: limit });
   return keepAll(assets ?? []);
+}
+
+/** Like `pickPhotos`, for one shot from the viewfinder that `shoot` opens. */
+export async function takePhoto(shoot) {
+  const { granted } = await Camera.requestCameraPermissionsAsync().catch(failWith('no_camera'));
+  if (!granted) throw problem('camera_denied');
+  const shot = await shoot().catch(failWith('no_camera'));
+  return keepAll(shot ? [shot] : []);
 }
 
 /** The photos that were being picked when Android closed the app to free memory. */

@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { showViewfinder } from '../components/Picture/PhotoCamera';
 import { showMenu } from '../components/ui/dialogs';
-import { pickPhotos } from '../device/photos';
+import { pickPhotos, takePhoto } from '../device/photos';
 import { t } from '../utils/i18n';
 
 /** `choose()` offers the camera and the library, then calls `onPicked([{ key, bytes }])`. */
@@ -12,7 +13,7 @@ export function usePhotoPicker({ limit, onPicked }) {
     setError(null);
     setBusy(true);
     try {
-      const photos = await pickPhotos({ source, limit });
+      const photos = await (source === 'camera' ? takePhoto(showViewfinder) : pickPhotos(limit));
       if (photos.length > 0) onPicked(photos);
     } catch (problem) {
       setError(problem.message);
