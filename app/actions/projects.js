@@ -9,6 +9,7 @@ import { navigationRef } from '../navigation/navigationRef';
 import { buildOf, hasRoomForProject } from '../store/builds';
 import { stash } from '../store/stash';
 import { t } from '../utils/i18n';
+import { starterChecklist } from '../utils/starterChecklist';
 import { showAdded, taskEdit } from './tasks';
 
 const projectEdit = (record) => ({ kind: 'project', record });
@@ -31,7 +32,7 @@ export const withRoom = (action) => (hasRoomForProject() ? action() : explainPro
 export const startProject = () => withRoom(() => navigationRef.navigate('ProjectEdit'));
 
 function starterEdits(projectId, starterIds) {
-  const checklists = starterIds.map((id) => t(`starters.lists.${id}`, { returnObjects: true }));
+  const checklists = starterIds.map(starterChecklist);
   return starterTasks(checklists, stash.tasksOf(projectId)).map((task) =>
     taskEdit({ ...task, id: newId(), projectId })
   );

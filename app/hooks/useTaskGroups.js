@@ -4,11 +4,11 @@ import { groupByStatus, piecesOf } from '../../core/planning/groups';
 import { sorted, TASK_ORDERS } from '../../core/planning/order';
 import { isDone } from '../../core/tasks';
 import { usePreferences } from '../store/preferences';
+import { taskRow } from '../utils/listRows';
 import { useFilters } from './useFilters';
 import { useToday } from './useToday';
 
 const NO_FILTERS = { types: [], due: [], sort: 'due' };
-const taskRow = (task) => ({ id: task.id, type: 'task', task });
 
 const statusRows = (tasks, narrow, isDoneOpen) =>
   groupByStatus(narrow(tasks)).flatMap((group) => [

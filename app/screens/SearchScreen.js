@@ -13,14 +13,11 @@ import { SearchPill } from '../components/ui/SearchPill';
 import { useSettled } from '../hooks/useSettled';
 import { allBuilds } from '../store/builds';
 import { t } from '../utils/i18n';
-
-const section = (name, rows) =>
-  rows.length === 0 ? [] : [{ id: name, type: 'heading', count: rows.length }, ...rows];
+import { section, taskRow } from '../utils/listRows';
 
 function resultRows(builds, query) {
   if (!query.trim()) return [];
   const buildRow = (build) => ({ id: build.project.id, type: 'build', build });
-  const taskRow = (task) => ({ id: task.id, type: 'task', task });
   return section('projects', searchBuilds(builds, query).map(buildRow)).concat(
     section('tasks', searchTasks(builds, query).map(taskRow))
   );

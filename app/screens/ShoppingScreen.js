@@ -18,9 +18,8 @@ import { activeBuilds } from '../store/builds';
 import { stash } from '../store/stash';
 import { syncNow } from '../store/sync';
 import { t } from '../utils/i18n';
+import { section, taskRow } from '../utils/listRows';
 import { shoppingText, totalsText } from '../utils/shoppingText';
-
-const taskRow = (task) => ({ id: task.id, type: 'task', task });
 
 const rowsOf = ({ project, tasks }) => [
   { id: project.id, type: 'heading', project, summary: summarize(tasks) },
@@ -30,8 +29,7 @@ const rowsOf = ({ project, tasks }) => [
 // They stay at the foot of the list, so that their prices can be corrected from the receipt.
 function boughtRows(atFirst) {
   const tasks = boughtSince(atFirst, (id) => stash.get('task', id));
-  if (tasks.length === 0) return [];
-  return [{ id: 'bought', type: 'heading', count: tasks.length }, ...tasks.map(taskRow)];
+  return section('bought', tasks.map(taskRow));
 }
 
 function drawRow({ item: { task, project, summary, count } }) {

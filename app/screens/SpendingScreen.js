@@ -14,8 +14,7 @@ import { Screen } from '../components/ui/Screen';
 import { SectionTitle } from '../components/ui/SectionTitle';
 import { useSpendingScope } from '../hooks/useSpendingScope';
 import { t } from '../utils/i18n';
-
-const section = (name, rows) => (rows.length === 0 ? [] : [{ id: name, type: 'title' }, ...rows]);
+import { section, taskRow } from '../utils/listRows';
 
 function barRows(builds, by) {
   const shares = sharesOf(builds, by);
@@ -29,7 +28,7 @@ function barRows(builds, by) {
 
 function spendingRows(builds) {
   const shares = sharesOf(builds, 'type');
-  const biggest = biggestCosts(builds).map((task) => ({ id: task.id, type: 'task', task }));
+  const biggest = biggestCosts(builds).map(taskRow);
   return [
     ...section('type', shares.length > 0 ? [{ id: 'types', type: 'chart', shares }] : []),
     ...section('piece', barRows(builds, 'piece')),

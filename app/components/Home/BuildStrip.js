@@ -2,15 +2,15 @@ import { memo } from 'react';
 import { FlatList, View } from 'react-native';
 import { openProject } from '../../actions/projects';
 import { StoredImage } from '../Picture/StoredImage';
+import { BuildName } from '../Project/BuildName';
 import { DeadlineBadge } from '../Project/DeadlineBadge';
 import { ProgressDial } from '../Project/ProgressDial';
 import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
 
 const COVER = { width: 60, alignSelf: 'stretch', borderRadius: 12 };
 
 const BuildTile = memo(function BuildTile({ build }) {
-  const { character, series, coverKey } = build.project;
+  const { coverKey } = build.project;
   return (
     <Card
       small
@@ -18,16 +18,7 @@ const BuildTile = memo(function BuildTile({ build }) {
       onPress={() => openProject(build.project)}>
       {Boolean(coverKey) && <StoredImage imageKey={coverKey} thumb style={COVER} />}
       <View className="flex-1 gap-1.5 pl-1">
-        <View>
-          <Text variant="name" numberOfLines={1}>
-            {character}
-          </Text>
-          {Boolean(series) && (
-            <Text variant="small" tone="quiet" numberOfLines={1}>
-              {series}
-            </Text>
-          )}
-        </View>
+        <BuildName project={build.project} lines={1} />
         <DeadlineBadge build={build} />
       </View>
       <ProgressDial build={build} size={58} />

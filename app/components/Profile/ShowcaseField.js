@@ -5,6 +5,7 @@ import { monogramOfBuild } from '../../../core/profiles/monogram';
 import { MAX_PROFILE } from '../../../core/profiles/schemas';
 import { useOwnProjects } from '../../hooks/useShowcase';
 import { t } from '../../utils/i18n';
+import { BuildName } from '../Project/BuildName';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Field } from '../ui/Field';
@@ -31,16 +32,7 @@ function BuildRow({ project, children, ...card }) {
         letterSize={18}
         style={COVER}
       />
-      <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
-          {project.character}
-        </Text>
-        {Boolean(project.series) && (
-          <Text variant="small" tone="quiet" numberOfLines={1}>
-            {project.series}
-          </Text>
-        )}
-      </View>
+      <BuildName project={project} variant="strong" className="flex-1" />
       {children}
     </Card>
   );

@@ -10,6 +10,7 @@ import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { BudgetBar } from './BudgetBar';
+import { BuildName } from './BuildName';
 import { Cover } from './Cover';
 import { DeadlineBadge } from './DeadlineBadge';
 import { ProgressDial } from './ProgressDial';
@@ -33,16 +34,7 @@ export const BuildCard = memo(function BuildCard({ build }) {
         <ProgressDial build={build} size={58} />
         <View className="flex-1 gap-2">
           <View className="flex-row flex-wrap items-start justify-between gap-x-2 gap-y-1">
-            <View className="shrink">
-              <Text variant="name" numberOfLines={2}>
-                {project.character}
-              </Text>
-              {Boolean(project.series) && (
-                <Text variant="small" tone="quiet" numberOfLines={1}>
-                  {project.series}
-                </Text>
-              )}
-            </View>
+            <BuildName project={project} className="shrink" />
             <DeadlineBadge build={build} />
             {isLocked && <Badge tone="quiet" text={t('project.readOnly')} />}
             {!isOwn(project) && <Badge tone="quiet" text={t('project.shared')} />}

@@ -2,15 +2,14 @@ import { useState } from 'react';
 import { addStarters } from '../../actions/projects';
 import { STARTER_ICONS } from '../../constants/icons';
 import { t } from '../../utils/i18n';
+import { starterChecklist } from '../../utils/starterChecklist';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
-const checklist = (id) => t(`starters.lists.${id}`, { returnObjects: true });
-
 export function StarterChips({ value, onChange }) {
-  const count = value.reduce((sum, id) => sum + checklist(id).tasks.length, 0);
+  const count = value.reduce((sum, id) => sum + starterChecklist(id).tasks.length, 0);
   return (
     <ChipGroup
       multiple
@@ -21,7 +20,7 @@ export function StarterChips({ value, onChange }) {
       options={Object.entries(STARTER_ICONS).map(([id, icon]) => ({
         value: id,
         icon,
-        title: checklist(id).title,
+        title: starterChecklist(id).title,
       }))}
     />
   );
@@ -41,7 +40,7 @@ export function StarterSheet({ project, onClose }) {
         <Button title={t('starters.confirm')} disabled={chosen.length === 0} onPress={add} />
       }>
       <StarterChips value={chosen} onChange={setChosen} />
-      {chosen.map(checklist).map(({ title, tasks }) => (
+      {chosen.map(starterChecklist).map(({ title, tasks }) => (
         <Text key={title} variant="small" tone="quiet">
           <Text variant="smallStrong">{`${title}: `}</Text>
           {tasks.map(([, name]) => name).join(' · ')}
