@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { FlatList, View } from 'react-native';
+import { remember } from '../../../core/remember';
 import { openProject } from '../../actions/projects';
 import { StoredImage } from '../Picture/StoredImage';
 import { BuildName } from '../Project/BuildName';
@@ -7,6 +8,8 @@ import { DeadlineBadge } from '../Project/DeadlineBadge';
 import { ProgressDial } from '../Project/ProgressDial';
 import { Card } from '../ui/Card';
 
+const GAP = 10;
+const widthOf = ({ project }) => (project.coverKey ? 298 : 230);
 const COVER = { width: 60, alignSelf: 'stretch', borderRadius: 12 };
 
 const BuildTile = memo(function BuildTile({ build }) {
@@ -14,7 +17,8 @@ const BuildTile = memo(function BuildTile({ build }) {
   return (
     <Card
       small
-      className={`mr-2.5 min-h-[105px] grow flex-row items-center gap-2 ${coverKey ? 'w-[298px]' : 'w-[230px]'}`}
+      className="min-h-[105px] grow flex-row items-center gap-2"
+      style={{ width: widthOf(build), marginRight: GAP }}
       onPress={() => openProject(build.project)}>
       {Boolean(coverKey) && <StoredImage imageKey={coverKey} thumb style={COVER} />}
       <View className="flex-1 gap-1.5 pl-1">
@@ -29,13 +33,17 @@ const BuildTile = memo(function BuildTile({ build }) {
 const drawTile = ({ item }) => <BuildTile build={item} />;
 const projectIdOf = ({ project }) => project.id;
 const MARGINS = { paddingLeft: 16, paddingRight: 6 };
-// Tiles are all one width, so nothing is measured before the first ones show, as FlashList would.
-const TILE_PITCH = 240;
-const placeOf = (_, index) => ({
-  index,
-  length: TILE_PITCH,
-  offset: MARGINS.paddingLeft + TILE_PITCH * index,
+
+// Widths are known, so nothing is measured before the first tiles show, as FlashList would.
+const placesOf = remember((builds) => {
+  let offset = MARGINS.paddingLeft;
+  return builds.map((build, index) => {
+    const place = { index, offset, length: widthOf(build) + GAP };
+    offset += place.length;
+    return place;
+  });
 });
+const placeOf = (builds, index) => placesOf(builds)[index];
 
 export function BuildStrip({ builds }) {
   return (
