@@ -19,12 +19,22 @@ export class HttpError extends Error {
   }
 }
 
+// An answer that was asked for as text still has JSON for its errors.
+function errorBody({ data }) {
+  try {
+    return typeof data === 'string' ? JSON.parse(data) : data;
+  } catch {
+    return null;
+  }
+}
+
 function toHttpError(error) {
   if (isCancel(error)) return new HttpError(0, 'cancelled');
   if (!isAxiosError(error)) return error;
   if (!error.response) return new HttpError(0, error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
 
-  const { status, data } = error.response;
+  const { status } = error.response;
+  const data = errorBody(error.response);
   // A proxy's or a hotel network's own error page has no message of ours.
   const isOurs = typeof data?.code === 'string' && typeof data.message === 'string';
   return isOurs

@@ -11,7 +11,7 @@ const QUERY_TIMEOUT_MS = 15_000;
 // One large push fills the default log of 1,000 pages, and would wait while it is copied back.
 const LOG_PAGES = 4000;
 const STATEMENTS_KEPT = 500;
-const LONGEST_STATEMENT_KEPT = 2000;
+const LONGEST_STATEMENT_KEPT = 3000;
 
 export const usesPostgres = ({ databaseUrl }) => Boolean(databaseUrl) && databaseUrl !== ':memory:';
 

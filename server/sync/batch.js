@@ -20,7 +20,7 @@ async function lockReachableOwners(trx, actorId) {
  * Locks and loads what a batch of edits needs, so that they can be judged in memory one after
  * another and written together.
  */
-export async function openBatch(trx, { actorId, deviceId, now, log }, edits) {
+export async function openBatch(trx, { actorId, deviceId, senderId, now, log }, edits) {
   const owners = await lockReachableOwners(trx, actorId);
   const limits = new Map(owners.map((owner) => [owner.id, limitsFor(owner, now)]));
   const stored = new Map();
@@ -58,6 +58,7 @@ export async function openBatch(trx, { actorId, deviceId, now, log }, edits) {
   return {
     actorId,
     deviceId,
+    senderId,
     now,
     log,
     load,

@@ -50,7 +50,7 @@ async function writeLog(trx, news) {
   for (const { userId, seq: last } of await takeNumbers(trx, news)) {
     const { changes, notices } = news.get(userId);
     let seq = last - changes.size - notices.size;
-    for (const [key, heldBy] of changes) changeRows.push({ userId, key, seq: ++seq, heldBy });
+    for (const key of changes) changeRows.push({ userId, key, seq: ++seq });
     for (const body of notices) {
       noticeRows.push({
         userId,
@@ -74,12 +74,12 @@ export async function withChangeLog(trx, work) {
   if (openLogs.has(trx)) return work(openLogs.get(trx));
   const news = new Map();
   function newsFor(userId) {
-    if (!news.has(userId)) news.set(userId, { changes: new Map(), notices: new Set() });
+    if (!news.has(userId)) news.set(userId, { changes: new Set(), notices: new Set() });
     return news.get(userId);
   }
   openLogs.set(trx, {
-    /** `heldBy` names a sender that has this very version, and so need not be sent it. */
-    change: (userId, key, heldBy = null) => newsFor(userId).changes.set(key, heldBy),
+    /** For a collaborator. An owner's devices follow the records' own numbers. */
+    change: (userId, key) => newsFor(userId).changes.add(key),
     notice: (userId, notice) => newsFor(userId).notices.add(JSON.stringify(notice)),
   });
   try {

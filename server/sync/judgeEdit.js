@@ -5,7 +5,7 @@ import { isDone, withStatus } from '../../core/tasks.js';
 import { say } from './messages.js';
 import { accessProblem, exceedsProjectLimit, refuse, stateProblem } from './permissions.js';
 import { completeEdit } from './readEdit.js';
-import { DELETED, LIVE, versionOf, WITH_PROJECT } from './records.js';
+import { DELETED, LIVE, projectIdOf, versionOf, WITH_PROJECT } from './records.js';
 
 // The app corrects its own stamps. This stops any other client from locking a record.
 const MAX_STAMP_LEAD_MS = 24 * 60 * 60 * 1000;
@@ -64,18 +64,23 @@ function store(batch, edit, stored) {
   const { key, kind, record, baseCursor } = edit;
   const project = kind === 'task' ? batch.project(record.projectId) : null;
   const undeleted = project && project.state !== LIVE ? WITH_PROJECT : LIVE;
+  const ownerId = project?.ownerId ?? batch.actorId;
+  const isAsSent = kind === 'task' && !edit.bare && !edit.amended;
   batch.put({
     key,
     kind,
     record,
     baseCursor,
-    ownerId: project?.ownerId ?? batch.actorId,
-    projectId: kind === 'project' ? record.id : (project?.record.id ?? null),
+    ownerId,
+    projectId: projectIdOf(kind, record),
     state: edit.deleted ? DELETED : undeleted,
     editorId: batch.actorId,
     deviceId: batch.deviceId,
     wonTie: stored && stampOf(stored) === stampOf(edit) ? 1 : 0,
-    asSent: kind === 'task' && !edit.bare && !edit.amended,
+    // The sender has this very version, and so need not be sent it.
+    heldBy: isAsSent && ownerId === batch.actorId ? batch.senderId : null,
+    // A bare marker's content was stored earlier, perhaps under other schemas.
+    isChecked: !edit.bare,
   });
 }
 

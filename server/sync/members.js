@@ -1,5 +1,6 @@
 import { withChangeLog } from './changeLog.js';
-import { DELETED, lockOwners, recordKey, saveStored, selectStored } from './records.js';
+import { DELETED, lockOwners, recordKey, selectStored } from './records.js';
+import { saveStored } from './saveStored.js';
 
 const findProject = async (trx, id) =>
   (await selectStored(trx, (query) => query.where('key', '=', recordKey('project', id))))[0];
@@ -30,7 +31,7 @@ async function setAccess(trx, { ownerId, projectId, userId }, isMember) {
     .$if(isMember, (query) => query.where('state', '!=', DELETED))
     .execute();
   await withChangeLog(trx, (log) => {
-    for (const memberId of [ownerId, userId, ...others]) log.change(memberId, project.key);
+    for (const memberId of [userId, ...others]) log.change(memberId, project.key);
     for (const { key } of rows) log.change(userId, key);
   });
   return true;

@@ -1,90 +1,100 @@
+import { withoutSeals } from '../../core/records/seal.js';
 import { readCursor, writeCursor } from './cursor.js';
-import { LIVE, WITH_PROJECT } from './records.js';
 
 export const CHANGES_PER_PAGE = 1000;
 const NOTICES_PER_PAGE = 200;
 
-const readHead = (db, userId) =>
-  db
+async function readHead(db, userId) {
+  const { epoch, own, logged } = await db
     .selectFrom('syncEpoch')
     .select((eb) => [
       'epoch',
-      eb.selectFrom('syncCounter').select('seq').where('userId', '=', userId).as('seq'),
+      eb.selectFrom('syncLock').select('seq').where('ownerId', '=', userId).as('own'),
+      eb.selectFrom('syncCounter').select('seq').where('userId', '=', userId).as('logged'),
     ])
     .executeTakeFirstOrThrow();
+  return { epoch, own: own ?? 0, logged: logged ?? 0 };
+}
 
-const readChanges = (db, userId, { after, upTo, senderId }) =>
+const ownChanges = (db, userId, senderId) =>
   db
-    .selectFrom('change')
-    .leftJoin('record', (join) =>
-      join.onRef('record.key', '=', 'change.key').on((eb) => {
-        const shared = eb
-          .selectFrom('projectMember')
-          .select('projectId')
-          .where('userId', '=', userId);
-        return eb.or([eb('record.ownerId', '=', userId), eb('record.projectId', 'in', shared)]);
-      })
-    )
-    .select(['change.key', 'change.seq', 'record.state', 'record.body'])
-    .where('change.userId', '=', userId)
-    .where('change.seq', '>', after)
-    .where('change.seq', '<=', upTo)
+    .selectFrom('record')
+    .select(['seq', 'body'])
+    .where('ownerId', '=', userId)
     .$if(Boolean(senderId), (query) =>
       query.where((eb) => eb.or([eb('heldBy', 'is', null), eb('heldBy', '!=', senderId)]))
-    )
-    .orderBy('change.seq')
-    .limit(CHANGES_PER_PAGE)
-    .execute();
+    );
 
-const readNotices = (db, userId, { after, upTo }) =>
+const sharedChanges = (db, userId) =>
   db
-    .selectFrom('notice')
-    .select(['seq', 'body'])
-    .where('userId', '=', userId)
+    .selectFrom('change')
+    .select((eb) => {
+      const joined = eb
+        .selectFrom('projectMember')
+        .select('projectId')
+        .where('userId', '=', userId);
+      const inReach = eb
+        .selectFrom('record')
+        .select('body')
+        .whereRef('record.key', '=', 'change.key')
+        .where((row) => row('ownerId', '=', userId).or('projectId', 'in', joined));
+      return ['key', 'seq', inReach.as('body')];
+    })
+    .where('userId', '=', userId);
+
+const noticesFor = (db, userId) =>
+  db.selectFrom('notice').select(['seq', 'body']).where('userId', '=', userId);
+
+/** Up to `limit` rows numbered after `after`, and the number that they have reached. */
+async function readSpan(select, after, upTo, limit) {
+  if (after >= upTo || limit === 0) return { rows: [], reached: Math.min(after, upTo) };
+  const rows = await select()
     .where('seq', '>', after)
     .where('seq', '<=', upTo)
     .orderBy('seq')
-    .limit(NOTICES_PER_PAGE)
+    .limit(limit)
     .execute();
+  return { rows, reached: rows.length === limit ? rows.at(-1).seq : upTo };
+}
 
-// Bodies were checked when they were stored, so they go out without being parsed again.
-function changeAsJson({ key, state, body }) {
+function goneChange(key) {
   const [kind, id] = key.split('/', 2);
-  if (!body) return JSON.stringify({ kind, record: { id }, gone: true });
-  if (state === LIVE) return `{"kind":"${kind}","record":${body}}`;
-  const withProject = state === WITH_PROJECT ? ',"withProject":true' : '';
-  return `{"kind":"${kind}","record":${body},"deleted":true${withProject}}`;
+  return JSON.stringify({ kind, record: { id }, gone: true });
 }
 
 /** One page of what is new to a user since a cursor. Changes and notices are JSON texts. */
 export async function readPage(db, userId, { since, senderId }) {
-  // The counter is read first: every number up to it is committed.
+  // The counters are read first: every number up to them is committed.
   const head = await readHead(db, userId);
-  const upTo = head.seq ?? 0;
   const given = readCursor(since);
-  const reset = Boolean(given) && (given.epoch !== head.epoch || given.changes > upTo);
+  const reset =
+    Boolean(given) &&
+    (given.epoch !== head.epoch || given.own > head.own || given.shared > head.logged);
   const resumed = reset ? null : given;
-  const from = resumed ?? { changes: 0, notices: upTo };
+  const from = resumed ?? { own: 0, shared: 0, notices: head.logged };
 
-  const span = { after: from.changes, upTo, senderId: resumed && senderId };
-  const changes = from.changes < upTo ? await readChanges(db, userId, span) : [];
-  const notices =
-    from.notices < upTo ? await readNotices(db, userId, { after: from.notices, upTo }) : [];
-  const reached = {
-    epoch: head.epoch,
-    changes: changes.length === CHANGES_PER_PAGE ? changes.at(-1).seq : upTo,
-    notices: notices.length === NOTICES_PER_PAGE ? notices.at(-1).seq : upTo,
-  };
+  const selectOwn = () => ownChanges(db, userId, resumed && senderId);
+  const own = await readSpan(selectOwn, from.own, head.own, CHANGES_PER_PAGE);
+  const room = CHANGES_PER_PAGE - own.rows.length;
+  const shared = await readSpan(() => sharedChanges(db, userId), from.shared, head.logged, room);
+  const selectNotices = () => noticesFor(db, userId);
+  const notices = await readSpan(selectNotices, from.notices, head.logged, NOTICES_PER_PAGE);
+  const reached = { own: own.reached, shared: shared.reached, notices: notices.reached };
   return {
-    changes: changes.map(changeAsJson),
-    notices: notices.map(({ body }) => body),
-    cursor: writeCursor(reached),
-    more: reached.changes < upTo || reached.notices < upTo,
+    changes: [...own.rows, ...shared.rows].map(({ key, body }) => body ?? goneChange(key)),
+    notices: notices.rows.map(({ body }) => body),
+    cursor: writeCursor({ epoch: head.epoch, ...reached }),
+    more: reached.own < head.own || Math.min(reached.shared, reached.notices) < head.logged,
     reset,
   };
 }
 
-export function pageAsJson({ changes, notices, ...rest }, now) {
-  const tail = JSON.stringify({ ...rest, now }).slice(1);
-  return `{"changes":[${changes}],"notices":[${notices}],${tail}`;
-}
+const fieldsAfterChanges = ({ changes, notices, ...rest }, now) =>
+  `"notices":[${notices}],${JSON.stringify({ ...rest, now }).slice(1)}`;
+
+export const pageAsJson = (page, now) =>
+  `{"changes":[${withoutSeals(page.changes.join(',\n'))}],${fieldsAfterChanges(page, now)}`;
+
+/** The rest of the page comes last, so an answer that is cut short has no cursor. */
+export const pageAsLines = (page, now) =>
+  [...page.changes, `{${fieldsAfterChanges(page, now)}`].join('\n');

@@ -7,17 +7,16 @@ import { judgeEdit } from './judgeEdit.js';
 import { say } from './messages.js';
 import { carryTasksAlong } from './projectTasks.js';
 import { readEdit } from './readEdit.js';
-import { LIVE, recordKey, saveStored } from './records.js';
+import { LIVE, recordKey } from './records.js';
+import { saveStored } from './saveStored.js';
 
 const collaboratorsOf = (batch, stored) =>
   stored?.projectId ? batch.project(stored.projectId).record.collaboratorIds : [];
 
-function logWritten(batch, { before, after }, senderId) {
-  // A collaborator's device is sent its own edits too, since it drops them when access lapses.
-  const isHeld = after.asSent && after.ownerId === batch.actorId;
-  batch.log.change(after.ownerId, after.key, isHeld ? senderId : null);
-  for (const userId of [...collaboratorsOf(batch, before), ...collaboratorsOf(batch, after)]) {
-    batch.log.change(userId, after.key);
+// A collaborator's device is sent its own edits too, since it drops them when access lapses.
+function tellCollaborators(batch, { before, after }) {
+  for (const stored of [before, after]) {
+    for (const userId of collaboratorsOf(batch, stored)) batch.log.change(userId, after.key);
   }
 }
 
@@ -43,14 +42,14 @@ async function writeBatch(app, trx, context, edits) {
     throw new Refusal(401, 'account_deleted', say('account_deleted'));
   for (const edit of inJudgingOrder(batch, edits))
     Object.assign(edit.result, judgeEdit(batch, edit));
-  await carryTasksAlong(trx, batch);
+  await carryTasksAlong(batch);
 
   const written = batch.written();
   if (written.length === 0) return;
   const moved = written.some(({ before, after }) => before && before.projectId !== after.projectId);
   const latest = written.map(({ after }) => after);
   await saveStored(trx, latest, { moved });
-  for (const write of written) logWritten(batch, write, context.senderId);
+  for (const write of written) tellCollaborators(batch, write);
   const changes = written.map(toLifecycleChange);
   await app.lifecycle.emitSerial('recordsWritten', { trx, actorId: batch.actorId, changes });
 }

@@ -18,11 +18,17 @@ export async function inChunks(rows, run) {
   }
 }
 
-const fromRow = (row) => Object.assign(row, { record: JSON.parse(row.body) });
+const STORED_COLUMNS = ['key', 'ownerId', 'body', 'editorId', 'deviceId', 'wonTie', 'seq'];
 
-function toRow({ key, kind, ownerId, projectId, state, editorId, deviceId, wonTie, record }) {
-  const body = JSON.stringify(record);
-  return { key, kind, id: record.id, ownerId, projectId, state, body, editorId, deviceId, wonTie };
+export const projectIdOf = (kind, record) =>
+  isShared(kind) ? (record.projectId ?? record.id) : null;
+
+// Each column that is read has a price, so those that repeat the body are left out.
+function fromRow({ key, ownerId, body, editorId, deviceId, wonTie, seq }) {
+  const { kind, record, deleted, withProject } = JSON.parse(body);
+  const state = withProject ? WITH_PROJECT : deleted ? DELETED : LIVE;
+  const projectId = projectIdOf(kind, record);
+  return { key, kind, record, ownerId, projectId, state, editorId, deviceId, wonTie, seq };
 }
 
 /** A stored record as its author left it, whatever became of its project. */
@@ -30,39 +36,13 @@ export const versionOf = ({ record, state }) => ({ record, deleted: state === DE
 
 /** Stored records, deleted ones too, that match `narrow(query)`. */
 export const selectStored = async (db, narrow) =>
-  (await narrow(db.selectFrom('record').selectAll()).execute()).map(fromRow);
-
-/** Without `moved`, stored tasks keep their project, which spares the database an index. */
-export function saveStored(trx, stored, { moved = false } = {}) {
-  const changeable = [
-    'state',
-    'body',
-    'editorId',
-    'deviceId',
-    'wonTie',
-    ...(moved ? ['projectId'] : []),
-  ];
-  const replace = (eb) =>
-    Object.fromEntries(changeable.map((column) => [column, eb.ref(`excluded.${column}`)]));
-  return inChunks(stored.map(toRow), (chunk) =>
-    trx
-      .insertInto('record')
-      .values(chunk)
-      .onConflict((conflict) =>
-        conflict
-          .column('key')
-          .doUpdateSet(replace)
-          .whereRef('record.ownerId', '=', 'excluded.ownerId')
-      )
-      .execute()
-  );
-}
+  (await narrow(db.selectFrom('record').select(STORED_COLUMNS)).execute()).map(fromRow);
 
 async function selectLive(db, narrow) {
   const rows = await narrow(
     db.selectFrom('record').select('body').where('state', '=', LIVE)
   ).execute();
-  return rows.map(({ body }) => JSON.parse(body));
+  return rows.map(({ body }) => JSON.parse(body).record);
 }
 
 /** One live record, or undefined. `ownerId` is needed for every kind but project and task. */

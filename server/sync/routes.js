@@ -5,11 +5,15 @@ import { MAX_EDITS, MAX_WAIT_SECONDS } from '../../core/sync/protocol.js';
 import { requireStillSignedIn } from '../auth/sessions.js';
 import { perUser } from '../http/perUser.js';
 import { cursorSchema } from './cursor.js';
-import { pageAsJson, readPage } from './pull.js';
+import { pageAsJson, pageAsLines, readPage } from './pull.js';
 import { pushEdits } from './push.js';
 
 const BODY_LIMIT = 8_000_000;
 const JSON_TYPE = 'application/json; charset=utf-8';
+const PAGE_FORMATS = {
+  json: { type: JSON_TYPE, write: pageAsJson },
+  lines: { type: 'text/plain; charset=utf-8', write: pageAsLines },
+};
 
 const name = z.string().min(1).max(64).optional();
 const senderId = name.describe('A pull with this id leaves out the task edits pushed with it');
@@ -47,6 +51,10 @@ const pullQuery = z.object({
   since: cursorSchema.optional(),
   wait: z.coerce.number().min(0).default(0).describe(`Seconds, cut to ${MAX_WAIT_SECONDS}`),
   senderId,
+  format: z
+    .enum(Object.keys(PAGE_FORMATS))
+    .default('json')
+    .describe('`lines` gives text: each change on a line, then a line with the other fields'),
 });
 
 const flag = z.literal(true).optional();
@@ -116,8 +124,9 @@ export default async function syncRoutes(app) {
     },
     async (request, reply) => {
       const found = await waitForPage(app, request, reply);
-      reply.type(JSON_TYPE).header('cache-control', 'no-store');
-      return pageAsJson(found, app.now());
+      const { type, write } = PAGE_FORMATS[request.query.format];
+      reply.type(type);
+      return write(found, app.now());
     }
   );
 }

@@ -1,13 +1,8 @@
-import crc32 from 'crc-32';
 import { z } from 'zod';
 import { KINDS, RECORD_SCHEMAS } from '../../../core/records/kinds.js';
+import { FORMAT_VERSION, isIntact } from '../../../core/records/seal.js';
 
 // What a shelf holds under each key. docs/storage.md describes it.
-const FORMAT_VERSION = 1;
-
-/** Changes with the record schemas, so that older records meet the new ones. A test gives it. */
-export const RECORD_SCHEMAS_EDITION = 1180092186;
-
 export const STATE_KEY = 'state';
 export const NOTE = 'note';
 export const UPLOAD = 'upload';
@@ -15,7 +10,7 @@ export const keyOf = (kind, id) => `${kind}/${id}`;
 export const kindOfKey = (key) => key.slice(0, Math.max(key.indexOf('/'), 0)) || key;
 
 function entrySchema(kind) {
-  const version = { record: RECORD_SCHEMAS[kind], deleted: z.boolean() };
+  const version = { record: RECORD_SCHEMAS[kind], deleted: z.boolean().default(false) };
   const unsent = z.object({
     baseUpdatedAt: z.string().nullable(),
     sentUpdatedAt: z.string().optional(),
@@ -72,26 +67,14 @@ function schemaOf(kind) {
   return schemas.get(kind);
 }
 
-// A record passes its schema before it is stored. If its text is still the same and so are the
-// schemas, it would pass again, and a checksum shows that in a tenth of the time.
-const checksumOf = (fields) => crc32.str(fields, RECORD_SCHEMAS_EDITION);
-
-function isIntactEntry(key, text, { checksum, kind }) {
-  return kind === kindOfKey(key) && checksum === checksumOf(text.slice(text.indexOf(',') + 1));
-}
-
-export function encode(value) {
-  const fields = JSON.stringify({ v: FORMAT_VERSION, ...value }).slice(1);
-  return `{"checksum":${checksumOf(fields)},${fields}`;
-}
-
 /** The value stored under `key`, or undefined when its text cannot be read. */
 export function decode(key, text) {
   try {
     const stored = JSON.parse(text);
     if (stored.v !== FORMAT_VERSION) return undefined;
-    if (!isIntactEntry(key, text, stored)) return schemaOf(kindOfKey(key)).parse(stored);
-    const { kind, record, deleted, unsent } = stored;
+    const { checksum, kind, record, deleted = false, unsent } = stored;
+    const isTrusted = kind === kindOfKey(key) && isIntact(text, checksum);
+    if (!isTrusted) return schemaOf(kindOfKey(key)).parse(stored);
     return unsent ? { kind, record, deleted, unsent } : { kind, record, deleted };
   } catch {
     return undefined;

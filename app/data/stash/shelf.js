@@ -1,5 +1,6 @@
+import { seal } from '../../../core/records/seal.js';
 import { beats, sameContent, sameVersion } from '../../../core/sync/versions.js';
-import { decode, encode, STATE_KEY } from './format.js';
+import { decode, STATE_KEY } from './format.js';
 import { addNote, setAside } from './notes.js';
 import { createViews } from './views.js';
 
@@ -12,7 +13,8 @@ const RETRY_MS = 5000;
 export function createShelf({ storage, name, now, onChange }) {
   const values = new Map();
   const storedTexts = new Map();
-  const unwritten = new Set();
+  // Each key that is still to be written, with its text if that is already known.
+  const unwritten = new Map();
   const views = createViews(values);
   let loaded = false;
   let lostRecords = false;
@@ -26,14 +28,16 @@ export function createShelf({ storage, name, now, onChange }) {
     views.update(key, before, value);
   }
 
-  function set(key, value) {
+  function set(key, value, text) {
     hold(key, value);
-    unwritten.add(key);
+    unwritten.set(key, text);
   }
+
+  const writeAgain = ({ key }) => unwritten.set(key, undefined);
 
   function setAsideDamaged(key, text) {
     addNote(shelf, { id: `damaged/${key}/${now().getTime()}`, reason: 'damaged', text });
-    unwritten.add(key);
+    writeAgain({ key });
     // Pulling from the start brings back the server's copy.
     lostRecords = true;
   }
@@ -56,21 +60,22 @@ export function createShelf({ storage, name, now, onChange }) {
       storedTexts.set(key, text);
       const stored = text === undefined ? undefined : decode(key, text);
       if (text !== undefined && !stored) setAsideDamaged(key, text);
-      else hold(key, unwritten.has(key) ? settleClash(values.get(key), stored) : stored);
+      else if (unwritten.has(key)) set(key, settleClash(values.get(key), stored));
+      else hold(key, stored);
     }
     if (lostRecords) shelf.setState({ cursor: undefined });
     lostRecords = false;
   }
 
-  function toChange(key) {
+  function toChange([key, text]) {
     const value = values.get(key);
-    return { key, text: value && encode(value), was: storedTexts.get(key) };
+    return { key, text: text ?? (value && seal(value)), was: storedTexts.get(key) };
   }
 
   async function store(changes) {
     const clashes = changes.length > 0 ? await storage.write(name, changes) : [];
     if (clashes.length > 0) {
-      changes.forEach(({ key }) => unwritten.add(key));
+      changes.forEach(writeAgain);
       adopt(clashes);
       onChange();
       return false;
@@ -88,9 +93,9 @@ export function createShelf({ storage, name, now, onChange }) {
       const others = changes.filter(({ key }) => key !== STATE_KEY);
       const [first, second] = shelf.state().cursor ? [others, state] : [state, others];
       if (await store(first)) await store(second);
-      else second.forEach(({ key }) => unwritten.add(key));
+      else second.forEach(writeAgain);
     } catch (error) {
-      changes.forEach(({ key }) => unwritten.add(key));
+      changes.forEach(writeAgain);
       throw error;
     }
   }

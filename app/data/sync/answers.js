@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { KINDS, quickSchemaOf } from '../../../core/records/kinds.js';
 
-// Records are checked one at a time, so that a bad one does not hold up its page.
 const pageSchema = z.object({
-  changes: z.custom(Array.isArray),
   notices: z.array(z.looseObject({ type: z.string() })),
   cursor: z.string(),
   more: z.boolean(),
@@ -20,7 +18,12 @@ const resultSchema = z.object({
 });
 const resultsSchema = z.object({ results: z.array(resultSchema) });
 
-export const readPage = (answer) => pageSchema.parse(answer);
+/** Changes stay text, to be read one at a time, so that a bad one does not hold up its page. */
+export function readPage(answer) {
+  const changes = answer.split('\n');
+  return { ...pageSchema.parse(JSON.parse(changes.pop())), changes };
+}
+
 export const readResults = (answer) => resultsSchema.parse(answer).results;
 
 /** Compiles the checks that a first sync needs, for a device that is waiting for its first page. */

@@ -188,7 +188,7 @@ test('a damaged record comes back from the server', async () => {
 test('after a restore, a device that had synced past the backup puts back what was lost', async () => {
   const { a, b, project, task } = await twoDevices(server);
   const backup = new Map();
-  for (const table of ['record', 'change', 'syncCounter']) {
+  for (const table of ['record', 'syncLock']) {
     backup.set(table, await server.db.selectFrom(table).selectAll().execute());
   }
   a.edit('task', task.id, { title: 'After the backup' });

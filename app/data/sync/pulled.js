@@ -1,4 +1,5 @@
 import { KINDS } from '../../../core/records/kinds.js';
+import { FORMAT_VERSION } from '../../../core/records/seal.js';
 import { beats, sameVersion } from '../../../core/sync/versions.js';
 import { keyOf } from '../stash/format.js';
 import { queueUploads } from '../stash/images.js';
@@ -11,12 +12,12 @@ export const laterOf = (known, shown) => (known && beats(known, shown) ? known :
 // A record offered again after a restore is no edit: it names itself as its base.
 export const isOffer = ({ record, unsent }) => unsent.baseUpdatedAt === record.updatedAt;
 
-function takeVersion(shelf, kind, pulled) {
+function takeVersion(shelf, kind, pulled, sealed) {
   const key = keyOf(kind, pulled.record.id);
   const held = shelf.get(key);
   const isAhead = held && beats(held, pulled);
   if (!held?.unsent || sameVersion(held, pulled) || (isOffer(held) && !isAhead)) {
-    if (!isAhead) shelf.set(key, { kind, record: pulled.record, deleted: pulled.deleted });
+    if (!isAhead) shelf.set(key, { kind, record: pulled.record, deleted: pulled.deleted }, sealed);
     return;
   }
   // An unsent edit stays until the server has judged it.
@@ -30,14 +31,17 @@ function letGo(shelf, kind, id) {
   if (held) shelf.set(keyOf(kind, id), undefined);
 }
 
-export function applyChange(shelf, change) {
+export function applyChange(shelf, text) {
+  const change = JSON.parse(text);
   const { kind, record } = change;
   if (!KINDS.includes(kind)) return;
   if (change.gone) return letGo(shelf, kind, record.id);
   // A task that went with its project is kept whole: it is hidden for as long as the project is.
   const pulled = readVersion(kind, change.withProject ? { record } : change);
-  if (pulled) return takeVersion(shelf, kind, pulled);
-  addNote(shelf, { id: `unread/${record?.id}`, reason: 'damaged', text: JSON.stringify(change) });
+  // The server seals a change as the stash would, so its text is stored as it came.
+  const isStorable = change.v === FORMAT_VERSION && !change.withProject;
+  if (pulled) return takeVersion(shelf, kind, pulled, isStorable ? text : undefined);
+  addNote(shelf, { id: `unread/${record?.id}`, reason: 'damaged', text });
 }
 
 export function applyNotice(shelf, notice) {

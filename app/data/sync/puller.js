@@ -29,9 +29,10 @@ export function createPuller({ shelf, ownerId, http, sender, onNotice }) {
   }
 
   function request(since, wait, signal) {
-    const params = { since, wait, senderId: sender.id };
+    const params = { since, wait, senderId: sender.id, format: 'lines' };
     const timeout = wait * 1000 + TIMEOUT_MS;
-    const answer = http.get('/sync', undefined, { params, signal, timeout }).then(readPage);
+    const options = { params, signal, timeout, responseType: 'text' };
+    const answer = http.get('/sync', undefined, options).then(readPage);
     // A page that was asked for ahead may never be read.
     answer.catch(() => {});
     return { ...params, answer };

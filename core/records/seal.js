@@ -1,0 +1,24 @@
+// A value's stored text, with a checksum. A record passes its schema before it is sealed. If its
+// text is still the same and so are the schemas, it would pass again, and the checksum shows that
+// in a tenth of the time.
+import crc32 from 'crc-32';
+
+export const FORMAT_VERSION = 1;
+
+/** Changes with the record schemas, so that older records meet the new ones. A test gives it. */
+export const RECORD_SCHEMAS_EDITION = 1180092186;
+
+const SEALS = /^\{"checksum":-?\d+,"v":\d+,/gm;
+
+const checksumOf = (fields) => crc32.str(fields, RECORD_SCHEMAS_EDITION);
+
+export function seal(value) {
+  const fields = JSON.stringify({ v: FORMAT_VERSION, ...value }).slice(1);
+  return `{"checksum":${checksumOf(fields)},${fields}`;
+}
+
+export const isIntact = (text, checksum) =>
+  checksum === checksumOf(text.slice(text.indexOf(',') + 1));
+
+/** Sealed texts, one on each line, as plain JSON. */
+export const withoutSeals = (lines) => lines.replace(SEALS, '{');
