@@ -23,6 +23,7 @@ const CHUNK = 256 * 1024;
 // Answers are made once and sent once, so time spent packing them tighter is never won back.
 const FAST_COMPRESSION = {
   encodings: ['br', 'gzip'],
+  syncThreshold: 64 * 1024,
   brotliOptions: { chunkSize: CHUNK, params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
   zlibOptions: { chunkSize: CHUNK, level: 3 },
 };

@@ -18,10 +18,11 @@ export const RECORD_SCHEMAS = {
 };
 export const KINDS = Object.keys(RECORD_SCHEMAS);
 
-const compiled = {};
+let compiledTaskSchema;
 
-/** A kind's schema compiled to plain code, which checks thousands of records four times faster. */
-export const quickSchemaOf = (kind) => (compiled[kind] ??= z.compile(RECORD_SCHEMAS[kind]));
+/** Tasks come in thousands, and their schema checks them four times faster as compiled code. */
+export const quickSchemaOf = (kind) =>
+  kind === 'task' ? (compiledTaskSchema ??= z.compile(taskSchema)) : RECORD_SCHEMAS[kind];
 
 const IMAGE_KEYS = {
   project: (project) => [project.coverKey],

@@ -10,11 +10,12 @@ export const RECORD_SCHEMAS_EDITION = 1180092186;
 
 const SEALS = /^\{"checksum":-?\d+,"v":\d+,/gm;
 
-const checksumOf = (fields) => crc32.str(fields, RECORD_SCHEMAS_EDITION);
+const checksumOf = (fields, crc = crc32.str) => crc(fields, RECORD_SCHEMAS_EDITION >>> 0) | 0;
 
-export function seal(value) {
+/** `crc` is for a platform that has a faster CRC-32 of its own. */
+export function seal(value, crc) {
   const fields = JSON.stringify({ v: FORMAT_VERSION, ...value }).slice(1);
-  return `{"checksum":${checksumOf(fields)},${fields}`;
+  return `{"checksum":${checksumOf(fields, crc)},${fields}`;
 }
 
 export const isIntact = (text, checksum) =>

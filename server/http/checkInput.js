@@ -33,19 +33,22 @@ function inPlainWords({ code, input, expected, format, origin, values, minimum, 
  * and a `named` one to show anywhere. `name` is what to call the whole input.
  */
 export function checkInput(schema, input, name) {
+  const passed = schema.safeParse(input);
+  return passed.success ? { value: passed.data } : { problem: firstProblem(schema, input, name) };
+}
+
+function firstProblem(schema, input, name) {
   const generic = new Set();
   function error(issue) {
     const message = inPlainWords(issue);
     generic.add(message);
     return message;
   }
-  const result = schema.safeParse(input, { error });
-  if (result.success) return { value: result.data };
-  const [{ path, message }] = result.error.issues;
+  const [{ path, message }] = schema.safeParse(input, { error }).error.issues;
   const field = path.join('.') || undefined;
   // A schema's own message is written to be shown as it is. Ours needs the name of what it means.
   const named = `${field ?? name}: ${message}`;
-  return { problem: { field, named, message: generic.has(message) ? named : message } };
+  return { field, named, message: generic.has(message) ? named : message };
 }
 
 /** Fastify's validator for a route's zod schema. A body that is left out counts as `{}`. */

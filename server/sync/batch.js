@@ -24,11 +24,17 @@ export async function openBatch(trx, { actorId, deviceId, senderId, now, log }, 
   const owners = await lockReachableOwners(trx, actorId);
   const limits = new Map(owners.map((owner) => [owner.id, limitsFor(owner, now)]));
   const stored = new Map();
-  const originals = new Map();
+  const projects = new Map();
+  const writes = new Map();
+
+  function hold(one) {
+    stored.set(one.key, one);
+    if (one.kind === 'project') projects.set(one.projectId, one);
+  }
 
   async function load(narrow) {
     const found = await selectStored(trx, narrow);
-    for (const one of found) if (!stored.has(one.key)) stored.set(one.key, one);
+    for (const one of found) if (!stored.has(one.key)) hold(one);
     return found;
   }
   async function loadKeys(keys) {
@@ -40,7 +46,8 @@ export async function openBatch(trx, { actorId, deviceId, senderId, now, log }, 
 
   const edited = await loadKeys(edits.map(({ key }) => key));
   const tasks = [...edits, ...edited].filter(({ kind }) => kind === 'task');
-  await loadKeys(tasks.map(({ record }) => recordKey('project', record.projectId)));
+  const projectIds = new Set(tasks.map(({ record }) => record.projectId));
+  await loadKeys([...projectIds].map((id) => recordKey('project', id)));
 
   // Limits are counted over all of an owner's projects, and a new project is numbered after them.
   const has = (kind) => edits.some((edit) => edit.kind === kind);
@@ -68,16 +75,17 @@ export async function openBatch(trx, { actorId, deviceId, senderId, now, log }, 
     /** Undefined for an owner whose records this batch has not locked. */
     limitsOf: (ownerId) => limits.get(ownerId),
     get: (key) => stored.get(key),
-    project: (id) => stored.get(recordKey('project', id)),
+    project: (id) => projects.get(id),
     live: (kind, ownerId) =>
       all(kind, ownerId)
         .filter(({ state }) => state === LIVE)
         .map(({ record }) => record),
     put(next) {
-      if (!originals.has(next.key)) originals.set(next.key, stored.get(next.key));
-      stored.set(next.key, next);
+      const { before } = writes.get(next.key) ?? { before: stored.get(next.key) };
+      writes.set(next.key, { before, after: next });
+      hold(next);
       if (next.kind === 'project') this.lockedIds.delete(next.ownerId);
     },
-    written: () => [...originals].map(([key, before]) => ({ before, after: stored.get(key) })),
+    written: () => [...writes.values()],
   };
 }

@@ -10,6 +10,8 @@ import { DELETED, LIVE, projectIdOf, versionOf, WITH_PROJECT } from './records.j
 // The app corrects its own stamps. This stops any other client from locking a record.
 const MAX_STAMP_LEAD_MS = 24 * 60 * 60 * 1000;
 
+const millisecondsBetween = (from, to) => (from === to ? 0 : Date.parse(to) - Date.parse(from));
+
 const withFields = (edit, fields) => ({ ...edit, record: { ...edit.record, ...fields } });
 
 function nextArrival(batch) {
@@ -26,15 +28,14 @@ function withCompletedAt(batch, edit, stored) {
 }
 
 function withServerFields(batch, edit, stored) {
-  const record = { ...(edit.bare && stored.record), ...edit.record };
+  const { record } = edit;
   record.createdAt ??= stored?.record.createdAt ?? record.updatedAt;
   if ('ownerId' in record) record.ownerId = batch.actorId;
   if (edit.kind === 'project') {
     record.collaboratorIds = stored?.record.collaboratorIds ?? [];
     record.arrival = stored?.record.arrival ?? nextArrival(batch);
   }
-  const next = { ...edit, record };
-  return edit.kind === 'task' && !edit.bare ? withCompletedAt(batch, next, stored) : next;
+  return edit.kind === 'task' && !edit.bare ? withCompletedAt(batch, edit, stored) : edit;
 }
 
 // The stamp comes from the edit alone, so a repeat of the edit gives this same version.
@@ -55,11 +56,11 @@ function replacesUnseen(batch, edit, stored) {
   // A device's own stamps put its edits in order, even when it missed an answer.
   if (stored.deviceId === batch.deviceId && !edit.restamped) return false;
   // After a tie, a base with that stamp could be either version.
-  const seen = Date.parse(edit.baseUpdatedAt) >= stampOf(stored) + stored.wonTie;
+  const seen = millisecondsBetween(stored.record.updatedAt, edit.baseUpdatedAt) >= stored.wonTie;
   return !seen && !sameContent(edit, versionOf(stored));
 }
 
-function store(batch, edit, stored) {
+function store(batch, edit, stored, wonTie) {
   if (replacesUnseen(batch, edit, stored)) reportReplaced(batch, stored);
   const { key, kind, record, baseCursor } = edit;
   const project = kind === 'task' ? batch.project(record.projectId) : null;
@@ -76,7 +77,7 @@ function store(batch, edit, stored) {
     state: edit.deleted ? DELETED : undeleted,
     editorId: batch.actorId,
     deviceId: batch.deviceId,
-    wonTie: stored && stampOf(stored) === stampOf(edit) ? 1 : 0,
+    wonTie: Number(wonTie),
     // The sender has this very version, and so need not be sent it.
     heldBy: isAsSent && ownerId === batch.actorId ? batch.senderId : null,
     // A bare marker's content was stored earlier, perhaps under other schemas.
@@ -87,7 +88,7 @@ function store(batch, edit, stored) {
 function storeArchived(batch, edit, stored) {
   const archived = asArchived(edit);
   const message = say('project_limit', { limit: batch.limitsOf(batch.actorId).activeProjects });
-  store(batch, archived, stored);
+  store(batch, archived, stored, false);
   batch.log.notice(batch.actorId, { type: 'archived', record: archived.record, message });
   return { status: 200, code: 'project_limit', message, record: archived.record };
 }
@@ -100,15 +101,16 @@ function judgeAllowed(batch, given, stored) {
     const updatedAt = stampAfter(held?.record.updatedAt, batch.now);
     edit = { ...withFields(edit, { updatedAt }), restamped: true, amended: true };
   }
-  if (held && isRepeat(edit, held)) {
+  const isLater = !held || stampOf(edit) > stampOf(held);
+  if (!isLater && isRepeat(edit, held)) {
     return edit.kind === 'project' ? { status: 200, ...held } : { status: 200 };
   }
-  if (held && !beats(edit, held)) return { ...refuse(409, 'newer_version'), ...held };
+  if (!isLater && !beats(edit, held)) return { ...refuse(409, 'newer_version'), ...held };
 
   const problem = stateProblem(batch, edit, stored);
   if (problem) return problem;
   if (exceedsProjectLimit(batch, edit)) return storeArchived(batch, edit, stored);
-  store(batch, edit, stored);
+  store(batch, edit, stored, !isLater);
   return edit.amended
     ? { status: 200, record: edit.record, deleted: edit.deleted }
     : { status: 200 };
@@ -126,5 +128,6 @@ export function judgeEdit(batch, given) {
   const stored = batch.get(given.key);
   if (given.fields) return judgePartial(batch, given, stored);
   if (given.bare && !stored) return { status: 200 };
-  return accessProblem(batch, given, stored) ?? judgeAllowed(batch, given, stored);
+  const edit = given.bare ? withFields(given, { ...stored.record, ...given.record }) : given;
+  return accessProblem(batch, edit, stored) ?? judgeAllowed(batch, edit, stored);
 }

@@ -3,6 +3,7 @@ import { readCursor, writeCursor } from './cursor.js';
 
 export const CHANGES_PER_PAGE = 1000;
 const NOTICES_PER_PAGE = 200;
+const PAGES_AHEAD = 4;
 
 async function readHead(db, userId) {
   const { epoch, own, logged } = await db
@@ -57,13 +58,29 @@ async function readSpan(select, after, upTo, limit) {
   return { rows, reached: rows.length === limit ? rows.at(-1).seq : upTo };
 }
 
+/** Where the next full pages of own records will end, unless those records change first. */
+async function pageEndsAfter(db, userId, after, upTo, pages = PAGES_AHEAD) {
+  if (pages === 0 || upTo - after <= CHANGES_PER_PAGE) return [];
+  const end = await db
+    .selectFrom('record')
+    .select('seq')
+    .where('ownerId', '=', userId)
+    .where('seq', '>', after)
+    .where('seq', '<', upTo)
+    .orderBy('seq')
+    .limit(1)
+    .offset(CHANGES_PER_PAGE - 1)
+    .executeTakeFirst();
+  return end ? [end.seq, ...(await pageEndsAfter(db, userId, end.seq, upTo, pages - 1))] : [];
+}
+
 function goneChange(key) {
   const [kind, id] = key.split('/', 2);
   return JSON.stringify({ kind, record: { id }, gone: true });
 }
 
 /** One page of what is new to a user since a cursor. Changes and notices are JSON texts. */
-export async function readPage(db, userId, { since, senderId }) {
+export async function readPage(db, userId, { since, senderId, limit }) {
   // The counters are read first: every number up to them is committed.
   const head = await readHead(db, userId);
   const given = readCursor(since);
@@ -74,17 +91,19 @@ export async function readPage(db, userId, { since, senderId }) {
   const from = resumed ?? { own: 0, shared: 0, notices: head.logged };
 
   const selectOwn = () => ownChanges(db, userId, resumed && senderId);
-  const own = await readSpan(selectOwn, from.own, head.own, CHANGES_PER_PAGE);
-  const room = CHANGES_PER_PAGE - own.rows.length;
+  const own = await readSpan(selectOwn, from.own, head.own, limit);
+  const room = limit - own.rows.length;
   const shared = await readSpan(() => sharedChanges(db, userId), from.shared, head.logged, room);
   const selectNotices = () => noticesFor(db, userId);
   const notices = await readSpan(selectNotices, from.notices, head.logged, NOTICES_PER_PAGE);
-  const reached = { own: own.reached, shared: shared.reached, notices: notices.reached };
+  const reached = { epoch: head.epoch, shared: shared.reached, notices: notices.reached };
+  const cursorAt = (seq) => writeCursor({ ...reached, own: seq });
   return {
     changes: [...own.rows, ...shared.rows].map(({ key, body }) => body ?? goneChange(key)),
     notices: notices.rows.map(({ body }) => body),
-    cursor: writeCursor({ epoch: head.epoch, ...reached }),
-    more: reached.own < head.own || Math.min(reached.shared, reached.notices) < head.logged,
+    cursor: cursorAt(own.reached),
+    ahead: (await pageEndsAfter(db, userId, own.reached, head.own)).map(cursorAt),
+    more: own.reached < head.own || Math.min(reached.shared, reached.notices) < head.logged,
     reset,
   };
 }

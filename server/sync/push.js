@@ -61,7 +61,9 @@ export async function pushEdits(app, actorId, { edits: given, deviceId = randomU
     const result = { id: typeof raw.record?.id === 'string' ? raw.record.id.slice(0, 64) : null };
     const edit = readEdit(raw);
     if (edit.problem) return { ...result, status: 400, code: 'invalid', message: edit.problem };
-    edits.push({ ...edit, key: recordKey(edit.kind, edit.record.id, actorId), result });
+    edit.key = recordKey(edit.kind, edit.record.id, actorId);
+    edit.result = result;
+    edits.push(edit);
     return result;
   });
   if (edits.length === 0) return results;

@@ -5,7 +5,7 @@ import { MAX_EDITS, MAX_WAIT_SECONDS } from '../../core/sync/protocol.js';
 import { requireStillSignedIn } from '../auth/sessions.js';
 import { perUser } from '../http/perUser.js';
 import { cursorSchema } from './cursor.js';
-import { pageAsJson, pageAsLines, readPage } from './pull.js';
+import { CHANGES_PER_PAGE, pageAsJson, pageAsLines, readPage } from './pull.js';
 import { pushEdits } from './push.js';
 
 const BODY_LIMIT = 8_000_000;
@@ -51,6 +51,7 @@ const pullQuery = z.object({
   since: cursorSchema.optional(),
   wait: z.coerce.number().min(0).default(0).describe(`Seconds, cut to ${MAX_WAIT_SECONDS}`),
   senderId,
+  limit: z.coerce.number().int().min(1).max(CHANGES_PER_PAGE).default(CHANGES_PER_PAGE),
   format: z
     .enum(Object.keys(PAGE_FORMATS))
     .default('json')
@@ -64,6 +65,7 @@ const page = z.object({
   ),
   notices: z.array(z.looseObject({ type: z.string() })),
   cursor: z.string(),
+  ahead: z.array(z.string()).describe('The cursors that the next pages are expected to end at'),
   more: z.boolean(),
   reset: z.boolean(),
   now: z.iso.datetime(),
@@ -80,7 +82,7 @@ async function waitForPage(app, request, reply) {
   for (;;) {
     watcher = app.waker.watch(userId, Math.max(0, deadline - Date.now()));
     try {
-      const found = await readPage(app.db, userId, { since, senderId: request.query.senderId });
+      const found = await readPage(app.db, userId, { ...request.query, since });
       if (hasNews(found) || Date.now() >= deadline || !(await watcher.woken)) return found;
       await requireStillSignedIn(app, request);
       since = found.cursor;

@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import { seal } from '../../core/records/seal.js';
 import { rowWriter } from '../db/rowWriter.js';
 import { wakeUsers } from '../waker.js';
@@ -27,7 +28,7 @@ function bodyOf({ kind, record, state, isChecked }) {
   const change = { kind, record };
   if (state !== LIVE) change.deleted = true;
   if (state === WITH_PROJECT) change.withProject = true;
-  return isChecked ? seal(change) : JSON.stringify(change);
+  return isChecked ? seal(change, crc32) : JSON.stringify(change);
 }
 
 const toRow = (stored, seq) => ({

@@ -84,6 +84,7 @@ export function createShelf({ storage, name, now, onChange }) {
     return true;
   }
 
+  /** Resolves to false if another tab's write got in first, and the batch must be tried again. */
   async function writeBatch() {
     const changes = [...unwritten].map(toChange);
     unwritten.clear();
@@ -92,8 +93,9 @@ export function createShelf({ storage, name, now, onChange }) {
       const state = changes.filter(({ key }) => key === STATE_KEY);
       const others = changes.filter(({ key }) => key !== STATE_KEY);
       const [first, second] = shelf.state().cursor ? [others, state] : [state, others];
-      if (await store(first)) await store(second);
-      else second.forEach(writeAgain);
+      if (await store(first)) return await store(second);
+      second.forEach(writeAgain);
+      return false;
     } catch (error) {
       changes.forEach(writeAgain);
       throw error;
@@ -114,7 +116,8 @@ export function createShelf({ storage, name, now, onChange }) {
         loaded = true;
         onChange();
       }
-      while (unwritten.size > 0) await writeBatch();
+      let isStored = false;
+      while (!isStored) isStored = await writeBatch();
       report(null);
     } catch {
       report(loaded ? 'write' : 'read');

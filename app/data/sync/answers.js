@@ -4,6 +4,7 @@ import { KINDS, quickSchemaOf } from '../../../core/records/kinds.js';
 const pageSchema = z.object({
   notices: z.array(z.looseObject({ type: z.string() })),
   cursor: z.string(),
+  ahead: z.array(z.string()),
   more: z.boolean(),
   reset: z.boolean(),
   now: z.iso.datetime(),
@@ -26,8 +27,8 @@ export function readPage(answer) {
 
 export const readResults = (answer) => resultsSchema.parse(answer).results;
 
-/** Compiles the checks that a first sync needs, for a device that is waiting for its first page. */
-export const prepareToRead = () => ['project', 'task'].forEach(quickSchemaOf);
+/** Compiles the check that a first sync needs, for a device that is waiting for its first page. */
+export const prepareToRead = () => quickSchemaOf('task');
 
 /** A version from the server, or null when this app cannot read it. */
 export function readVersion(kind, { record, deleted = false }) {

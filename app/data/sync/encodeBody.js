@@ -1,13 +1,13 @@
 import { gzipSync, strToU8 } from 'fflate';
 
-// Below this, a request fits in a few packets either way.
-const WORTH_PACKING = 4000;
-const JSON_TYPE = { 'Content-Type': 'application/json' };
+// Fewer edits than this fit in a few packets either way.
+const WORTH_PACKING = 10;
+const PACKED = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' };
 
-/** A JSON request's body and headers for `http`, gzipped when it is large. */
-export function encodeBody(value, http) {
-  const text = JSON.stringify(value);
-  if (text.length < WORTH_PACKING) return { body: value };
-  const body = http.gzipsText ? text : gzipSync(strToU8(text), { level: 1, mtime: 0 }).slice();
-  return { body, headers: { ...JSON_TYPE, 'Content-Encoding': 'gzip' } };
+const pack = (value) => gzipSync(strToU8(JSON.stringify(value)), { level: 1, mtime: 0 }).slice();
+
+/** A push's body and headers for `http`, gzipped when it is large. */
+export function encodeBody(push, http) {
+  if (push.edits.length < WORTH_PACKING) return { body: push };
+  return { body: http.gzipsText ? push : pack(push), headers: PACKED };
 }

@@ -2,6 +2,10 @@ import { prepareToRead, readPage } from './answers.js';
 import { applyChange, applyNotice, offerEverything } from './pulled.js';
 
 const TIMEOUT_MS = 30_000;
+// A short first page soon says where the others start, and they can then travel together.
+const FIRST_PAGE = 100;
+// A request leaves only while the thread is free, so long work waits a moment behind it.
+const LEAVING_MS = 3;
 // The offset includes the time an answer took to arrive, so a smaller change is noise.
 export const CLOCK_TOLERANCE_MS = 2000;
 
@@ -28,14 +32,24 @@ export function createPuller({ shelf, ownerId, http, sender, onNotice }) {
     shelf.commit();
   }
 
-  function request(since, wait, signal) {
-    const params = { since, wait, senderId: sender.id, format: 'lines' };
-    const timeout = wait * 1000 + TIMEOUT_MS;
+  function request(since, wait, signal, sharingTheLink = 1) {
+    const limit = since ? undefined : FIRST_PAGE;
+    const params = { since, wait, limit, senderId: sender.id, format: 'lines' };
+    const timeout = wait * 1000 + TIMEOUT_MS * sharingTheLink;
     const options = { params, signal, timeout, responseType: 'text' };
     const answer = http.get('/sync', undefined, options).then(readPage);
     // A page that was asked for ahead may never be read.
     answer.catch(() => {});
     return { ...params, answer };
+  }
+
+  function requestsAfter(page, travelling, signal) {
+    const starts = page.more ? [page.cursor, ...page.ahead] : [];
+    return starts.map(
+      (since) =>
+        travelling.find((asked) => asked.since === since) ??
+        request(since, 0, signal, starts.length)
+    );
   }
 
   function isStillWanted({ since, senderId }) {
@@ -49,19 +63,19 @@ export function createPuller({ shelf, ownerId, http, sender, onNotice }) {
 
   /** Pulls until nothing is left, first waiting up to `wait` seconds for something new. */
   async function pull(wait, signal) {
-    let next = request(cursor, wait, signal);
-    if (!cursor) setTimeout(prepareToRead);
-    while (next) {
-      const asked = next;
+    let travelling = [request(cursor, wait, signal)];
+    if (!cursor) setTimeout(prepareToRead, LEAVING_MS);
+    while (travelling.length > 0) {
+      const asked = travelling.shift();
       const page = await asked.answer;
-      // The next page travels while this one is applied. The pause lets its request leave.
-      next = page.more ? request(page.cursor, 0, signal) : null;
-      if (next) await new Promise((resolve) => setTimeout(resolve));
+      // The next pages travel while this one is applied.
+      travelling = requestsAfter(page, travelling, signal);
+      if (page.more) await new Promise((resolve) => setTimeout(resolve, LEAVING_MS));
       if (!signal.aborted && isStillWanted(asked)) {
         apply(page);
         await Promise.allSettled(page.notices.map(async (notice) => onNotice(notice)));
       } else {
-        next = request(cursor, 0, signal);
+        travelling = [request(cursor, 0, signal)];
       }
     }
   }

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+import axios from 'axios';
 import { signUp } from '../../../server/testing/signUp.js';
 import { createHttp, HttpError } from '../http.js';
 import { createStash } from '../stash/createStash.js';
@@ -7,6 +9,14 @@ import { createSync } from '../sync/createSync.js';
 import { createMemoryStorage } from './memoryStorage.js';
 
 const direct = (send) => send();
+
+// A phone's own networking gzips a text that is sent with this header.
+const gzipIfAsked = (body, headers) => (headers.has('Content-Encoding') ? gzipSync(body) : body);
+const AS_A_PHONE = {
+  gzipsText: true,
+  transformRequest: [...axios.defaults.transformRequest, gzipIfAsked],
+  maxRedirects: 0,
+};
 
 /**
  * The app's stash and sync engine on storage in memory, talking to a real server. Every request
@@ -47,8 +57,8 @@ export async function createTestDevice(server, account, options = {}) {
       device.account = next;
       await device.stash.open(next?.id);
       if (!next) return;
-      const client = createHttp({ baseUrl: server.url, token: next.token, maxRedirects: 0 });
-      const http = { get: linked(client, 'get'), post: linked(client, 'post') };
+      const client = createHttp({ baseUrl: server.url, token: next.token, ...AS_A_PHONE });
+      const http = { ...client, get: linked(client, 'get'), post: linked(client, 'post') };
       const onNotice = (notice) => device.notices.push(notice);
       const onStatus = (status) => device.onStatus?.(status);
       device.engine = createSync({
