@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
+import { builtOnce } from '../db/builtOnce.js';
 import { readUser } from '../me/users.js';
 import { hash } from './hash.js';
 import { refusal } from './messages.js';
@@ -19,16 +20,19 @@ export async function startSession(db, userId, now) {
   return token;
 }
 
-export async function userOfSession(db, token, now) {
-  const tokenHash = hash(token);
-  const found = await db
+const findSession = builtOnce((db, tokenHash, now) =>
+  db
     .selectFrom('session')
     .innerJoin('user', 'user.id', 'session.userId')
     .selectAll('user')
     .select('session.expiresAt')
     .where('session.tokenHash', '=', tokenHash)
-    .where('session.expiresAt', '>', now.toISOString())
-    .executeTakeFirst();
+    .where('session.expiresAt', '>', now)
+);
+
+export async function userOfSession(db, token, now) {
+  const tokenHash = hash(token);
+  const [found] = await findSession(db, tokenHash, now.toISOString());
   if (!found) return null;
 
   const { expiresAt, ...row } = found;

@@ -1,19 +1,23 @@
 import { withoutSeals } from '../../core/records/seal.js';
+import { builtOnce } from '../db/builtOnce.js';
 import { readCursor, writeCursor } from './cursor.js';
 
 export const CHANGES_PER_PAGE = 1000;
 const NOTICES_PER_PAGE = 200;
 const PAGES_AHEAD = 4;
 
-async function readHead(db, userId) {
-  const { epoch, own, logged } = await db
+const selectHead = builtOnce((db, userId) =>
+  db
     .selectFrom('syncEpoch')
     .select((eb) => [
       'epoch',
       eb.selectFrom('syncLock').select('seq').where('ownerId', '=', userId).as('own'),
       eb.selectFrom('syncCounter').select('seq').where('userId', '=', userId).as('logged'),
     ])
-    .executeTakeFirstOrThrow();
+);
+
+async function readHead(db, userId) {
+  const [{ epoch, own, logged }] = await selectHead(db, userId);
   return { epoch, own: own ?? 0, logged: logged ?? 0 };
 }
 
@@ -22,9 +26,7 @@ const ownChanges = (db, userId, senderId) =>
     .selectFrom('record')
     .select(['seq', 'body'])
     .where('ownerId', '=', userId)
-    .$if(Boolean(senderId), (query) =>
-      query.where((eb) => eb.or([eb('heldBy', 'is', null), eb('heldBy', '!=', senderId)]))
-    );
+    .where((eb) => eb.or([eb('heldBy', 'is', null), eb('heldBy', '!=', senderId)]));
 
 const sharedChanges = (db, userId) =>
   db
@@ -46,17 +48,25 @@ const sharedChanges = (db, userId) =>
 const noticesFor = (db, userId) =>
   db.selectFrom('notice').select(['seq', 'body']).where('userId', '=', userId);
 
-/** Up to `limit` rows numbered after `after`, and the number that they have reached. */
-async function readSpan(select, after, upTo, limit) {
-  if (after >= upTo || limit === 0) return { rows: [], reached: Math.min(after, upTo) };
-  const rows = await select()
-    .where('seq', '>', after)
-    .where('seq', '<=', upTo)
-    .orderBy('seq')
-    .limit(limit)
-    .execute();
-  return { rows, reached: rows.length === limit ? rows.at(-1).seq : upTo };
+/** Returns a reader of up to `limit` rows numbered after `after`, and the number they reach. */
+function spanReader(select) {
+  const selectSpan = builtOnce((db, userId, senderId, after, upTo, limit) =>
+    select(db, userId, senderId)
+      .where('seq', '>', after)
+      .where('seq', '<=', upTo)
+      .orderBy('seq')
+      .limit(limit)
+  );
+  return async ({ db, userId, senderId }, after, upTo, limit) => {
+    if (after >= upTo || limit === 0) return { rows: [], reached: Math.min(after, upTo) };
+    const rows = await selectSpan(db, userId, senderId, after, upTo, limit);
+    return { rows, reached: rows.length === limit ? rows.at(-1).seq : upTo };
+  };
 }
+
+const readOwn = spanReader(ownChanges);
+const readShared = spanReader(sharedChanges);
+const readNotices = spanReader(noticesFor);
 
 /** Where the next full pages of own records will end, unless those records change first. */
 async function pageEndsAfter(db, userId, after, upTo, pages = PAGES_AHEAD) {
@@ -90,12 +100,10 @@ export async function readPage(db, userId, { since, senderId, limit }) {
   const resumed = reset ? null : given;
   const from = resumed ?? { own: 0, shared: 0, notices: head.logged };
 
-  const selectOwn = () => ownChanges(db, userId, resumed && senderId);
-  const own = await readSpan(selectOwn, from.own, head.own, limit);
-  const room = limit - own.rows.length;
-  const shared = await readSpan(() => sharedChanges(db, userId), from.shared, head.logged, room);
-  const selectNotices = () => noticesFor(db, userId);
-  const notices = await readSpan(selectNotices, from.notices, head.logged, NOTICES_PER_PAGE);
+  const reader = { db, userId, senderId: (resumed && senderId) ?? '' };
+  const own = await readOwn(reader, from.own, head.own, limit);
+  const shared = await readShared(reader, from.shared, head.logged, limit - own.rows.length);
+  const notices = await readNotices(reader, from.notices, head.logged, NOTICES_PER_PAGE);
   const reached = { epoch: head.epoch, shared: shared.reached, notices: notices.reached };
   const cursorAt = (seq) => writeCursor({ ...reached, own: seq });
   return {

@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
 import { seal } from '../../core/records/seal.js';
-import { rowWriter } from '../db/rowWriter.js';
+import { builtOnce, rowWriter } from '../db/builtOnce.js';
 import { wakeUsers } from '../waker.js';
 import { LIVE, WITH_PROJECT } from './records.js';
 
@@ -47,13 +47,16 @@ const toRow = (stored, seq) => ({
 });
 
 // An owner's row stays locked until the commit, so their numbers appear in order.
-async function numberRows(trx, ownerId, stored) {
-  const { seq: last } = await trx
+const takeNumbers = builtOnce((trx, ownerId, count) =>
+  trx
     .updateTable('syncLock')
-    .set((eb) => ({ seq: eb('seq', '+', stored.length) }))
+    .set((eb) => ({ seq: eb('seq', '+', count) }))
     .where('ownerId', '=', ownerId)
     .returning('seq')
-    .executeTakeFirstOrThrow();
+);
+
+async function numberRows(trx, ownerId, stored) {
+  const [{ seq: last }] = await takeNumbers(trx, ownerId, stored.length);
   return stored.map((one, index) => toRow(one, last - stored.length + 1 + index));
 }
 

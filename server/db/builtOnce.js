@@ -1,0 +1,46 @@
+// Building a query takes longer than running a short one, so the busiest are built only once.
+import { CompiledQuery } from 'kysely';
+
+// Few enough that the statement is short, and so is kept once it is prepared.
+const ROWS_PER_STATEMENT = 50;
+
+/** Gives the store of built queries for a database, or for any transaction on it. */
+function perDatabase() {
+  const stores = new WeakMap();
+  return (db) => {
+    const { adapter } = db.getExecutor();
+    if (!stores.has(adapter)) stores.set(adapter, {});
+    return stores.get(adapter);
+  };
+}
+
+/**
+ * Returns `(db, ...values)`, which resolves to the rows of `build(db, ...values)`. `build` is
+ * given symbols in place of the values, so the query's shape cannot depend on them.
+ */
+export function builtOnce(build) {
+  const slots = Array.from({ length: build.length - 1 }, () => Symbol());
+  const storeOf = perDatabase();
+  return async (db, ...values) => {
+    const { sql, parameters } = (storeOf(db).query ??= build(db, ...slots).compile());
+    const filled = parameters.map((one) =>
+      slots.includes(one) ? values[slots.indexOf(one)] : one
+    );
+    return (await db.executeQuery(CompiledQuery.raw(sql, filled))).rows;
+  };
+}
+
+/**
+ * Returns `(trx, rows)`, which runs `build(trx, rows)` over any number of rows. The rows must hold
+ * the same columns in the same order, and be the query's only parameters.
+ */
+export function rowWriter(build) {
+  const storeOf = perDatabase();
+  return async (trx, rows) => {
+    for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+      const some = rows.slice(start, start + ROWS_PER_STATEMENT);
+      const sql = (storeOf(trx)[some.length] ??= build(trx, some).compile().sql);
+      await trx.executeQuery(CompiledQuery.raw(sql, [].concat(...some.map(Object.values))));
+    }
+  };
+}
