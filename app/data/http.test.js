@@ -31,6 +31,7 @@ test('every failure has a status, a code and a message fit to show', async () =>
   const http = createHttp({ baseUrl });
   const get = (path, options) => http.get(path, undefined, options);
   await assert.rejects(get('/refuse/409'), { status: 409, code: 'no', message: 'Not today.' });
+  await assert.rejects(get('/refuse/409', { responseType: 'text' }), { message: 'Not today.' });
   await assert.rejects(get('/proxy-page'), { status: 502, message: /had a problem/ });
   await assert.rejects(get('/silence', { timeout: 20 }), { status: 0, code: 'timeout' });
   await assert.rejects(get('/silence', { signal: AbortSignal.abort() }), { code: 'cancelled' });

@@ -4,10 +4,11 @@ import { applyChange, applyNotice, offerEverything } from './pulled.js';
 const TIMEOUT_MS = 30_000;
 // A short first page soon says where the others start, and they can then travel together.
 const FIRST_PAGE = 100;
-// A request leaves only while the thread is free, so long work waits a moment behind it.
-const LEAVING_MS = 3;
 // The offset includes the time an answer took to arrive, so a smaller change is noise.
 export const CLOCK_TOLERANCE_MS = 2000;
+
+// A request leaves only while the thread is free, so long work waits a moment behind it.
+const letRequestsLeave = () => new Promise((resolve) => setTimeout(resolve, 3));
 
 function correctClock(shelf, serverNow) {
   const drift = Date.parse(serverNow) - shelf.now();
@@ -21,8 +22,9 @@ export function createPuller({ shelf, ownerId, http, sender, onNotice }) {
   let { cursor } = shelf.state();
   let caughtUp = false;
 
-  function apply(page) {
-    correctClock(shelf, page.now);
+  function apply(page, { sharingTheLink }) {
+    // A page that waited behind others tells a stale time.
+    if (sharingTheLink === 1) correctClock(shelf, page.now);
     if (page.reset) offerEverything(shelf, ownerId);
     for (const change of page.changes) applyChange(shelf, change);
     for (const notice of page.notices) applyNotice(shelf, notice);
@@ -40,16 +42,19 @@ export function createPuller({ shelf, ownerId, http, sender, onNotice }) {
     const answer = http.get('/sync', undefined, options).then(readPage);
     // A page that was asked for ahead may never be read.
     answer.catch(() => {});
-    return { ...params, answer };
+    return { ...params, sharingTheLink, answer };
   }
 
-  function requestsAfter(page, travelling, signal) {
+  /** The requests for the pages after this one, reusing those that are already `travelling`. */
+  async function requestsAfter(page, travelling, signal) {
     const starts = page.more ? [page.cursor, ...page.ahead] : [];
-    return starts.map(
+    const requests = starts.map(
       (since) =>
         travelling.find((asked) => asked.since === since) ??
         request(since, 0, signal, starts.length)
     );
+    if (requests.some((asked) => !travelling.includes(asked))) await letRequestsLeave();
+    return requests;
   }
 
   function isStillWanted({ since, senderId }) {
@@ -64,15 +69,13 @@ export function createPuller({ shelf, ownerId, http, sender, onNotice }) {
   /** Pulls until nothing is left, first waiting up to `wait` seconds for something new. */
   async function pull(wait, signal) {
     let travelling = [request(cursor, wait, signal)];
-    if (!cursor) setTimeout(prepareToRead, LEAVING_MS);
+    if (!cursor) letRequestsLeave().then(prepareToRead);
     while (travelling.length > 0) {
       const asked = travelling.shift();
       const page = await asked.answer;
-      // The next pages travel while this one is applied.
-      travelling = requestsAfter(page, travelling, signal);
-      if (page.more) await new Promise((resolve) => setTimeout(resolve, LEAVING_MS));
+      travelling = await requestsAfter(page, travelling, signal);
       if (!signal.aborted && isStillWanted(asked)) {
-        apply(page);
+        apply(page, asked);
         await Promise.allSettled(page.notices.map(async (notice) => onNotice(notice)));
       } else {
         travelling = [request(cursor, 0, signal)];
