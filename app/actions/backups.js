@@ -76,11 +76,10 @@ export async function offerRestore(file) {
   const limits = limitsFor(useSession.getState().user, now);
   const target = { stash, imageFiles, limits, today: dayOf(now), freshId: newId() };
   const plan = planRestore(backup, target);
-  const signInFirst = backup.ownerId && !stash.ownerId() ? [t('transfer.restore.signInFirst')] : [];
   return {
     plan,
     createdAt: backup.createdAt,
-    cautions: [...signInFirst, ...cautionsAbout(plan)],
+    cautions: cautionsAbout(plan),
     restore: (onProgress) => restoreBackup(backup, target, onProgress),
   };
 }

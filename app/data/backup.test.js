@@ -189,6 +189,46 @@ test('two guests who restore one file can each make an account', async () => {
   }
 });
 
+test('a guest who restores a backup and then signs in to its account has nothing twice', async () => {
+  const [old, fresh] = [await member(), await guest()];
+  fill(old);
+  await syncAll(old);
+  await restore(fresh, await backUp(old));
+  await fresh.signIn(old.account);
+  await syncAll(fresh, old);
+  assertWhole(old);
+  assert.deepEqual(contentsOf(fresh.stash), contentsOf(old.stash));
+  assert.deepEqual([old.stash.notes(), fresh.stash.notes()], [[], []]);
+});
+
+test('what that guest and the account each changed meanwhile is kept or offered back', async () => {
+  const [old, fresh] = [await member(), await guest()];
+  const { project, task } = fill(old);
+  await restore(fresh, await backUp(old));
+  const [copy] = fresh.stash.list('project');
+  server.clock.advance(60_000);
+  fresh.edit('project', copy.id, { character: 'Fern' });
+  fresh.edit('task', fresh.stash.list('task')[0].id, { title: 'Short wig' });
+  fresh.save('task', { projectId: copy.id, title: 'Staff' });
+  server.clock.advance(60_000);
+  old.edit('task', task.id, { title: 'Long wig' });
+  await syncAll(old);
+
+  await fresh.signIn(old.account);
+  await syncAll(fresh, fresh, old);
+  const { character, coverKey } = old.stash.get('project', project.id);
+  assert.deepEqual([character, coverKey], ['Fern', project.coverKey]);
+  assert.deepEqual([titles(old), old.stash.tasksOf(project.id).length], [['Long wig', 'Staff'], 2]);
+  assert.deepEqual(counts(fresh), counts(old));
+  assert.deepEqual(
+    fresh.stash.notes().map(({ record }) => [record.id, record.title ?? record.character]),
+    [
+      [task.id, 'Short wig'],
+      [project.id, 'Frieren'],
+    ]
+  );
+});
+
 test('obeys the limits on active projects and on events', async () => {
   const [old, fresh] = [await guest(), await guest()];
   for (let count = 0; count < 7; count++) {

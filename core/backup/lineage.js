@@ -2,6 +2,9 @@
 // else needs new ones. The new name keeps most of the old, its "lineage". That is how a second
 // restore, on any device, knows the copy without a table of what became what.
 
+/** An event plan is named after its event, and an achievement by its code, for everyone. */
+export const NAMED_ALIKE = ['eventPlan', 'achievement'];
+
 /** The first and last groups of a UUID: 80 random bits. */
 export const lineageOf = (id) => `${id.slice(0, 8)}${id.slice(24)}`;
 

@@ -1,10 +1,9 @@
 import { KINDS } from '../records/kinds.js';
 import { isGoingSoon } from '../sync/going.js';
 import { contentsOf, pictureKeysIn } from './contents.js';
-import { copyOfId, copyOfPictureKey, lineageOf, lineageOfPicture } from './lineage.js';
+import { copyOfId, copyOfPictureKey, lineageOf, lineageOfPicture, NAMED_ALIKE } from './lineage.js';
+import { relinked } from './relinked.js';
 
-// An event plan is named after its event, and an achievement by its code, for everyone.
-const NAMED_ALIKE = ['eventPlan', 'achievement'];
 const isNewer = (one, other) => Date.parse(one.updatedAt) > Date.parse(other.updatedAt);
 
 /** Finds the record on this device, if any, that a backed-up one is a version of. */
@@ -35,27 +34,6 @@ function planPictures(backup, present, { isSameOwner, freshId }) {
     return isSameOwner ? key : null;
   }
   return { keyFor, copies, lost };
-}
-
-function relinked(kind, record, { projectIdFor, keyFor, isMember }) {
-  if (kind === 'project')
-    return { ...record, coverKey: record.coverKey && keyFor(record.coverKey) };
-  if (kind === 'task') {
-    const projectId = projectIdFor(record.projectId);
-    if (!projectId) return null;
-    const imageKeys = record.imageKeys.map(keyFor).filter(Boolean);
-    const assigneeId = isMember(projectId, record.assigneeId) ? record.assigneeId : null;
-    return { ...record, projectId, imageKeys, assigneeId };
-  }
-  if (kind === 'reference') {
-    const storageKey = keyFor(record.storageKey);
-    return storageKey && { ...record, storageKey, projectId: projectIdFor(record.projectId) };
-  }
-  if (kind === 'eventPlan') {
-    return { ...record, projectIds: record.projectIds.map(projectIdFor).filter(Boolean) };
-  }
-  // A friend request that was waiting to be sent is not sent again, perhaps as someone else.
-  return kind === 'met' ? { ...record, requestWaiting: false } : record;
 }
 
 /** Switches off, with `change`, the restored records that would take a count past its limit. */

@@ -4,7 +4,7 @@ import { versionOf } from './edits.js';
 import { keyOf, NOTE } from './format.js';
 import { queueUploads } from './images.js';
 
-function copyRecord(account, ownerId, kind, guestRecord) {
+export function queueRecord(account, ownerId, kind, guestRecord) {
   const key = keyOf(kind, guestRecord.id);
   const record = 'ownerId' in guestRecord ? { ...guestRecord, ownerId } : guestRecord;
   const version = { record, deleted: false };
@@ -23,7 +23,7 @@ export function copyGuestRecords(guest, account, ownerId) {
     const records = [...guest.views.list(kind)].sort(
       (one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt)
     );
-    for (const record of records) copyRecord(account, ownerId, kind, record);
+    for (const record of records) queueRecord(account, ownerId, kind, record);
   }
   for (const note of guest.views.all(NOTE)) account.set(keyOf(NOTE, note.id), note);
 }

@@ -1,4 +1,5 @@
 import { createJob } from './job.js';
+import { mergeCopies } from './mergeCopies.js';
 import { createPuller } from './puller.js';
 import { pushAll } from './pusher.js';
 import { uploadAll, waitingUploads } from './uploader.js';
@@ -21,6 +22,7 @@ export function createSync({
   onStatus = nothing,
 }) {
   const shelf = stash.shelf();
+  const ownerId = stash.ownerId();
   // The server does not send back edits pushed under `id`. So the id changes whenever the device
   // may not hold what the server stored: at launch, and after any push that was not simply taken.
   const sender = {
@@ -28,7 +30,7 @@ export function createSync({
     id: newId(),
     renew: () => (sender.id = newId()),
   };
-  const puller = createPuller({ shelf, ownerId: stash.ownerId(), http, sender, onNotice });
+  const puller = createPuller({ shelf, ownerId, http, sender, onNotice });
   const lifetime = new AbortController();
   const context = { shelf, http, imageFiles, sender, signal: lifetime.signal };
   let listening = new AbortController();
@@ -36,6 +38,7 @@ export function createSync({
   // Edits wait for a pull after any break, since it sets the clock and tells of a restore.
   let inTouch = false;
   let mostWaiting = 0;
+  let hasMerged = false;
 
   function status() {
     const waiting = shelf.views.unsent.size + waitingUploads(shelf).length;
@@ -71,6 +74,8 @@ export function createSync({
 
   const push = job(async () => {
     if (!inTouch && !(await catchUp.run())) throw catchUp.error;
+    if (!hasMerged) mergeCopies(shelf, ownerId);
+    hasMerged = true;
     await pushAll(context);
   });
 
