@@ -42,7 +42,8 @@ export async function spendAllowance(app, name, subject) {
 
   if (used > max) {
     const count = differenceInMinutes(expiresAt, now, { roundingMethod: 'ceil' });
-    throw refusal(429, 'too_many_tries', { count });
+    const headers = { 'retry-after': count * 60 };
+    throw refusal(429, 'too_many_tries', { count }, { headers });
   }
 }
 

@@ -111,10 +111,10 @@ test('the limit on an address is shared by servers, and lifts by itself', async 
   for (let tries = 0; tries < ALLOWANCES.codesForAddress.max; tries += 1) {
     assert.equal((await askForCode(email, tries % 2 ? first : second)).status, 202);
   }
-  const { status, body } = await askForCode(email, first);
+  const { status, headers, body } = await askForCode(email, first);
   assert.deepEqual(
-    [status, body.message],
-    [429, 'Too many tries. Wait 15 minutes, then try again.']
+    [status, headers.get('retry-after'), body.message],
+    [429, '900', 'Too many tries. Wait 15 minutes, then try again.']
   );
   first.clock.advance(15 * MINUTE);
   assert.equal((await askForCode(email, first)).status, 202);

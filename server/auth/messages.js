@@ -23,4 +23,5 @@ export const say = defineMessages('auth', {
     'If you did not ask for it, you can ignore this email. Never give it to anyone.\n',
 });
 
-export const refusal = (status, code, values) => new Refusal(status, code, say(code, values));
+export const refusal = (status, code, values, options) =>
+  new Refusal(status, code, say(code, values), options);

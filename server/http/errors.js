@@ -36,10 +36,10 @@ function toRefusal(error) {
 
 /** Answers every failure as `{code, message}`. */
 export function answerError(error, request, reply) {
-  const { status, code, message, details, cause } = toRefusal(error);
+  const { status, code, message, details, headers, cause } = toRefusal(error);
   if (status >= 500) request.log.error({ req: request, err: cause ?? error }, code);
   const body = JSON.stringify({ ...details, code, message });
-  return reply.code(status).type('application/json; charset=utf-8').send(body);
+  return reply.code(status).headers(headers).type('application/json; charset=utf-8').send(body);
 }
 
 export const answerNotFound = (request, reply) =>
