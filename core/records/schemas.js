@@ -68,6 +68,8 @@ export const referenceSchema = z.object({
 // event's headline, so that the calendar needs no signal.
 export const eventPlanSchema = z.object({
   id,
+  eventId: optional(id),
+  userId: optional(id),
   going: z.boolean().default(false),
   projectIds: z.array(id).max(MAX_BROUGHT).default([]),
   event: z.object({

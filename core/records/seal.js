@@ -6,7 +6,7 @@ import crc32 from 'crc-32';
 export const FORMAT_VERSION = 1;
 
 /** Changes with the record schemas, so that older records meet the new ones. A test gives it. */
-export const RECORD_SCHEMAS_EDITION = 1180092186;
+export const RECORD_SCHEMAS_EDITION = -1564584351;
 
 const SEALS = /^\{"checksum":-?\d+,"v":\d+,/gm;
 

@@ -1,4 +1,5 @@
 export const MAX_EDITS = 1000;
+export const MAX_RECORDS = 200_000;
 export const MAX_WAIT_SECONDS = 55;
 
 function rank({ kind, record, deleted }) {

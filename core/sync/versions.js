@@ -14,7 +14,8 @@ export const earlierOf = (one, other) => (Date.parse(one) <= Date.parse(other) ?
 // Records have passed their schema, which puts the fields in one order.
 function contentOf({ record, deleted }) {
   if (deleted) return 'deleted';
-  const { updatedAt, createdAt, ownerId, collaboratorIds, arrival, ...typed } = record;
+  const { updatedAt, createdAt, ownerId, collaboratorIds, arrival, eventId, userId, ...typed } =
+    record;
   return JSON.stringify(typed);
 }
 

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { befriend } from '../testing/befriend.js';
 import { deletion, projectEdit, pushEdits } from '../testing/edits.js';
-import { pull } from '../testing/records.js';
+import { nextStamp, pull, push } from '../testing/records.js';
 import { signUp } from '../testing/signUp.js';
 import { startTestServer } from '../testing/startTestServer.js';
 import { anEvent, goingEdit, inDays, seedEvents } from './testing/seedEvents.js';
@@ -35,6 +36,27 @@ test('a repeated submit makes no double, and a near copy points to the listed ev
   assert.deepEqual([status, body.code, body.eventId], [409, 'already_listed', first.body.id]);
   const { items } = (await server.get('/events?city=zurich')).body;
   assert.deepEqual(items, [{ ...first.body, isMine: false }]);
+});
+
+test('a plan that only names its event is stored as that event’s one plan', async () => {
+  const { host, guest, event, company } = await outing();
+  const planFor = (eventId) => ({
+    kind: 'eventPlan',
+    record: { id: randomUUID(), eventId, going: true, updatedAt: nextStamp() },
+  });
+  const edits = [planFor(event.id), planFor(event.id.toUpperCase()), planFor(randomUUID())];
+  const results = await push(guest, edits);
+  assert.match(results[2].message, /No listed event/);
+  assert.deepEqual(
+    results.map(({ id, status }) => [id, status]),
+    edits.map(({ record }, index) => [record.id, [200, 200, 400][index]])
+  );
+  const [{ record }, ...others] = (await pull(guest)).changes;
+  assert.deepEqual(
+    [record.id, record.eventId, record.userId, record.event.name, others],
+    [event.id, event.id, guest.id, event.name, []]
+  );
+  assert.equal((await company(host))[0].status, 'going');
 });
 
 test('bad submissions name their field, and too many are slowed down', async () => {

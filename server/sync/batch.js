@@ -1,5 +1,6 @@
 import { limitsFor } from '../../core/plans.js';
-import { LIVE, lockOwners, recordKey, selectStored } from './records.js';
+import { MAX_RECORDS } from '../../core/sync/protocol.js';
+import { countRecords, LIVE, lockOwners, recordKey, selectStored } from './records.js';
 
 async function lockReachableOwners(trx, actorId) {
   const shared = await trx
@@ -8,12 +9,24 @@ async function lockReachableOwners(trx, actorId) {
     .where('userId', '=', actorId)
     .execute();
   const ownerIds = [actorId, ...shared.map(({ ownerId }) => ownerId)];
-  await lockOwners(trx, ownerIds);
-  return trx
+  const locks = await lockOwners(trx, ownerIds);
+  const owners = await trx
     .selectFrom('user')
     .select(['id', 'plan', 'planExpiresAt'])
     .where('id', 'in', [...new Set(ownerIds)])
     .execute();
+  return { locks, owners };
+}
+
+/** How many more records each owner can hold, or at least `wanted`. */
+async function roomFor(trx, locks, wanted) {
+  const room = new Map();
+  for (const { ownerId, seq } of locks) {
+    // An owner has no more records than writes, so counting is seldom needed.
+    const held = seq + wanted <= MAX_RECORDS ? seq : await countRecords(trx, ownerId);
+    room.set(ownerId, MAX_RECORDS - held);
+  }
+  return room;
 }
 
 /**
@@ -21,7 +34,7 @@ async function lockReachableOwners(trx, actorId) {
  * another and written together.
  */
 export async function openBatch(trx, { actorId, deviceId, senderId, now, log }, edits) {
-  const owners = await lockReachableOwners(trx, actorId);
+  const { locks, owners } = await lockReachableOwners(trx, actorId);
   const limits = new Map(owners.map((owner) => [owner.id, limitsFor(owner, now)]));
   const stored = new Map();
   const projects = new Map();
@@ -45,6 +58,7 @@ export async function openBatch(trx, { actorId, deviceId, senderId, now, log }, 
     load((query) => query.where('ownerId', 'in', ownerIds).where('kind', '=', kind));
 
   const edited = await loadKeys(edits.map(({ key }) => key));
+  const room = await roomFor(trx, locks, edits.length);
   const tasks = [...edits, ...edited].filter(({ kind }) => kind === 'task');
   const projectIds = new Set(tasks.map(({ record }) => record.projectId));
   await loadKeys([...projectIds].map((id) => recordKey('project', id)));
@@ -74,6 +88,7 @@ export async function openBatch(trx, { actorId, deviceId, senderId, now, log }, 
     lockedIds: new Map(),
     /** Undefined for an owner whose records this batch has not locked. */
     limitsOf: (ownerId) => limits.get(ownerId),
+    isFull: (ownerId) => room.get(ownerId) <= 0,
     get: (key) => stored.get(key),
     project: (id) => projects.get(id),
     live: (kind, ownerId) =>
@@ -82,6 +97,7 @@ export async function openBatch(trx, { actorId, deviceId, senderId, now, log }, 
         .map(({ record }) => record),
     put(next) {
       const { before } = writes.get(next.key) ?? { before: stored.get(next.key) };
+      if (!stored.has(next.key)) room.set(next.ownerId, room.get(next.ownerId) - 1);
       writes.set(next.key, { before, after: next });
       hold(next);
       if (next.kind === 'project') this.lockedIds.delete(next.ownerId);

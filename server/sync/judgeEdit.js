@@ -31,6 +31,8 @@ function withServerFields(batch, edit, stored) {
   const { record } = edit;
   record.createdAt ??= stored?.record.createdAt ?? record.updatedAt;
   if ('ownerId' in record) record.ownerId = batch.actorId;
+  if (edit.kind === 'eventPlan')
+    Object.assign(record, { eventId: record.id, userId: batch.actorId });
   if (edit.kind === 'project') {
     record.collaboratorIds = stored?.record.collaboratorIds ?? [];
     record.arrival = stored?.record.arrival ?? nextArrival(batch);

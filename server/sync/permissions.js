@@ -1,5 +1,6 @@
 import { isGoingSoon } from '../../core/sync/going.js';
 import { lockedProjectIds } from '../../core/sync/lockedProjects.js';
+import { MAX_RECORDS } from '../../core/sync/protocol.js';
 import { say } from './messages.js';
 import { LIVE } from './records.js';
 
@@ -58,9 +59,14 @@ const STATE_PROBLEMS = {
   },
 };
 
+function roomProblem(batch, { kind, record }) {
+  const ownerId = kind === 'task' ? batch.project(record.projectId).ownerId : batch.actorId;
+  return batch.isFull(ownerId) ? refuse(403, 'record_limit', { limit: MAX_RECORDS }) : null;
+}
+
 /** Why an edit that is the latest version still cannot be stored, or null. */
 export const stateProblem = (batch, edit, stored) =>
-  STATE_PROBLEMS[edit.kind]?.(batch, edit, stored) ?? null;
+  STATE_PROBLEMS[edit.kind]?.(batch, edit, stored) ?? (stored ? null : roomProblem(batch, edit));
 
 /** Whether storing this project as it is would give its owner one active project too many. */
 export function exceedsProjectLimit(batch, { kind, record, deleted }) {

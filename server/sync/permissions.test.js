@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { sql } from 'kysely';
+import { MAX_RECORDS } from '../../core/sync/protocol.js';
 import { aPlan, aProject, aTask, editOf, pull, push } from '../testing/records.js';
 import { signUp } from '../testing/signUp.js';
 import { startTestServer } from '../testing/startTestServer.js';
@@ -154,4 +156,28 @@ test('a free account goes to five upcoming events, and past ones do not count', 
   const results = await push(account, [{ kind: 'eventPlan', record: past }, ...plans]);
   assert.deepEqual(outcomes(results), [200, 200, 200, 200, 200, 200, 'going_limit']);
   assert.deepEqual(outcomes(await push(account, [editOf('eventPlan', plans[0].record)])), [200]);
+});
+
+test('a full account takes no new record, and can still edit those it has', async () => {
+  const account = await signUp(server);
+  const project = aProject();
+  await push(account, [{ kind: 'project', record: project }]);
+  await sql`with recursive filler(n) as (select 1 union all select n + 1 from filler where n < ${sql.lit(MAX_RECORDS - 2)})
+    insert into "record" ("key", "kind", "id", "ownerId", "state", "body", "editorId", "deviceId")
+    select 'met/' || n, 'met', '', ${account.id}, 'deleted', '', '', '' from filler`.execute(
+    server.db
+  );
+  await server.db
+    .updateTable('syncLock')
+    .set({ seq: MAX_RECORDS })
+    .where('ownerId', '=', account.id)
+    .execute();
+
+  const tasks = [aTask(project), aTask(project)].map((record) => ({ kind: 'task', record }));
+  const [renamed, last, tooMany] = await push(account, [
+    editOf('project', project, { character: 'Fern' }),
+    ...tasks,
+  ]);
+  assert.deepEqual([renamed.status, last.status, tooMany.code], [200, 200, 'record_limit']);
+  assert.match(tooMany.message, /up to 200,000 projects/);
 });

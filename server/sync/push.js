@@ -3,6 +3,7 @@ import { inSendingOrder } from '../../core/sync/protocol.js';
 import { Refusal } from '../Refusal.js';
 import { openBatch } from './batch.js';
 import { withChangeLog } from './changeLog.js';
+import { findHeadlines } from './headlines.js';
 import { judgeEdit } from './judgeEdit.js';
 import { say } from './messages.js';
 import { carryTasksAlong } from './projectTasks.js';
@@ -57,9 +58,10 @@ async function writeBatch(app, trx, context, edits) {
 /** Stores a user's edits in one transaction, and returns a result for each, in order. */
 export async function pushEdits(app, actorId, { edits: given, deviceId = randomUUID(), senderId }) {
   const edits = [];
+  const withHeadline = await findHeadlines(app.db, given);
   const results = given.map((raw) => {
     const result = { id: typeof raw.record?.id === 'string' ? raw.record.id.slice(0, 64) : null };
-    const edit = readEdit(raw);
+    const edit = readEdit(withHeadline(raw));
     if (edit.problem) return { ...result, status: 400, code: 'invalid', message: edit.problem };
     edit.key = recordKey(edit.kind, edit.record.id, actorId);
     edit.result = result;

@@ -3,6 +3,7 @@ import { instant } from '../../core/records/fields.js';
 import { KINDS, quickSchemaOf, RECORD_SCHEMAS } from '../../core/records/kinds.js';
 import { checkInput } from '../http/checkInput.js';
 import { cursorSchema } from './cursor.js';
+import { lacksHeadline } from './headlines.js';
 import { say } from './messages.js';
 import { DELETED } from './records.js';
 
@@ -51,6 +52,8 @@ export function readEdit(given) {
   if (outer.value.partial) return readPartial(given, outer.value);
   const { baseUpdatedAt, baseCursor } = outer.value;
   const deleted = outer.value.deleted ?? false;
+
+  if (!deleted && lacksHeadline(given)) return { problem: say('no_event') };
 
   const whole = checkInput(quickSchemaOf(kind), given.record, 'record');
   const bare = Boolean(whole.problem) && deleted;

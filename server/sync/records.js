@@ -51,6 +51,16 @@ export async function findRecord(db, kind, id, ownerId) {
   return (await selectLive(db, (query) => query.where('key', '=', key)))[0];
 }
 
+/** Deleted records count too. */
+export async function countRecords(db, ownerId) {
+  const { count } = await db
+    .selectFrom('record')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 export const listRecords = (db, ownerId, kind) =>
   selectLive(db, (query) => query.where('ownerId', '=', ownerId).where('kind', '=', kind));
 
@@ -72,4 +82,5 @@ export const lockOwners = (trx, ownerIds) =>
     .onConflict((conflict) =>
       conflict.column('ownerId').doUpdateSet((eb) => ({ ownerId: eb.ref('excluded.ownerId') }))
     )
+    .returningAll()
     .execute();
