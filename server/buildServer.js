@@ -31,7 +31,7 @@ const FAST_COMPRESSION = {
 async function connectStorage(app) {
   const db = await openDatabase(app.config);
   app.decorate('db', db).addHook('onClose', () => db.destroy());
-  await migrate(db);
+  await migrate(db, app.config);
   const waker = await openWaker(app.config, app.log);
   app.decorate('waker', waker).addHook('preClose', () => waker.close());
 }

@@ -2,7 +2,7 @@
 import { CompiledQuery } from 'kysely';
 
 // Few enough that the statement is short, and so is kept once it is prepared.
-const ROWS_PER_STATEMENT = 50;
+const ROWS_AT_ONCE = 50;
 
 /** Gives the store of built queries for a database, or for any transaction on it. */
 function perDatabase() {
@@ -32,13 +32,13 @@ export function builtOnce(build) {
 
 /**
  * Returns `(trx, rows)`, which runs `build(trx, rows)` over any number of rows. The rows must hold
- * the same columns in the same order, and be the query's only parameters.
+ * the same columns in the same order, none undefined, and be the query's only parameters.
  */
 export function rowWriter(build) {
   const storeOf = perDatabase();
   return async (trx, rows) => {
-    for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-      const some = rows.slice(start, start + ROWS_PER_STATEMENT);
+    for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
+      const some = rows.slice(start, start + ROWS_AT_ONCE);
       const sql = (storeOf(trx)[some.length] ??= build(trx, some).compile().sql);
       await trx.executeQuery(CompiledQuery.raw(sql, [].concat(...some.map(Object.values))));
     }

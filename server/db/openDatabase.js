@@ -1,6 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
-import { Kysely, PostgresAdapter, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, PostgresAdapter, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LruMap } from 'toad-cache';
 import { OperatorError } from '../OperatorError.js';
 
@@ -36,6 +36,17 @@ function reuseStatements(database) {
   };
 }
 
+// Kysely migrates SQLite outside a transaction, so a stop halfway would leave half a migration.
+class AtomicSqliteAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+class AtomicSqliteDialect extends SqliteDialect {
+  createAdapter = () => new AtomicSqliteAdapter();
+}
+
 async function sqliteDialect({ databaseUrl, dataDir }) {
   const { default: SQLite } = await import('better-sqlite3');
   if (!databaseUrl) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -47,7 +58,7 @@ async function sqliteDialect({ databaseUrl, dataDir }) {
   database.pragma('temp_store = MEMORY');
   database.pragma('foreign_keys = ON');
   reuseStatements(database);
-  return new SqliteDialect({ database });
+  return new AtomicSqliteDialect({ database });
 }
 
 /** The pool would lend out a connection whose query timed out, with that query still blocking it. */
@@ -61,13 +72,13 @@ const endingOnTimeout = (Client) =>
     }
   };
 
-async function postgresDialect(config) {
+async function postgresDialect(config, { queryTimeout = QUERY_TIMEOUT_MS }) {
   const { default: pg } = await import('pg');
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
   pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
   const pool = new pg.Pool({
     ...postgresOptions(config),
-    query_timeout: QUERY_TIMEOUT_MS,
+    query_timeout: queryTimeout,
     Client: endingOnTimeout(pg.Client),
   });
   // Unheard, a dropped connection would end the process. The query that meets it reports it.
@@ -77,12 +88,12 @@ async function postgresDialect(config) {
   return new PostgresDialect({ pool });
 }
 
-export async function openDatabase(config) {
+export async function openDatabase(config, options = {}) {
   const [setting, openDialect] = usesPostgres(config)
     ? ['DATABASE_URL', postgresDialect]
     : ['DATA_DIR', sqliteDialect];
   try {
-    return new Kysely({ dialect: await openDialect(config) });
+    return new Kysely({ dialect: await openDialect(config, options) });
   } catch (cause) {
     throw new OperatorError(
       `Cannot open the database at ${setting}: ${cause.message || cause.code}`,

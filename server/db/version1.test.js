@@ -11,7 +11,8 @@ import { listReports } from '../reports/queries.js';
 import { lastingStorage } from '../testing/freshStorage.js';
 import { httpClient } from '../testing/httpClient.js';
 import { smallJpeg } from '../testing/pictures.js';
-import { pull, push } from '../testing/records.js';
+import { aProject, pull, push } from '../testing/records.js';
+import { signInAgain } from '../testing/signUp.js';
 import { startTestServer } from '../testing/startTestServer.js';
 import { SQLITE_FILE } from './openDatabase.js';
 import { withDatabase } from './withDatabase.js';
@@ -20,10 +21,19 @@ import { withDatabase } from './withDatabase.js';
 const CURSOR = '1094645198bf.23.23';
 const NEXT_DAY = '2027-01-07T12:00:00.000Z';
 
-const dataDir = await mkdtemp(path.join(tmpdir(), 'cosplay-version1-'));
-const saved = new SQLite(path.join(dataDir, SQLITE_FILE));
-saved.pragma('synchronous = OFF');
-saved.exec(await readFile(new URL('./testing/version1.sql', import.meta.url), 'utf8'));
+async function openSaved() {
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'cosplay-version1-'));
+  after(() => rm(dataDir, { recursive: true }));
+  const saved = new SQLite(path.join(dataDir, SQLITE_FILE));
+  saved.pragma('synchronous = OFF');
+  saved.exec(await readFile(new URL('./testing/version1.sql', import.meta.url), 'utf8'));
+  return { dataDir, saved };
+}
+
+const { dataDir, saved } = await openSaved();
+// As for an account that has had notices, and has never sent an edit.
+const newcomer = saved.prepare("select id from user where username = 'blocked'").get();
+saved.prepare('delete from syncLock where ownerId = ?').run(newcomer.id);
 const { fileId } = saved.prepare('select fileId from image').get();
 saved.close();
 const photo = await smallJpeg();
@@ -36,7 +46,7 @@ const server = await startTestServer({ env: storage.env });
 server.clock.set(NEXT_DAY);
 after(async () => {
   await server.close();
-  await Promise.all([storage.remove(), rm(dataDir, { recursive: true })]);
+  await storage.remove();
 });
 
 const [owner, friend] = ['owner', 'friend'].map((token) => httpClient(server.url, token));
@@ -89,4 +99,20 @@ test('its records read back, and a device carries on from its cursor', async () 
   await push(friend, [{ kind: 'task', record, baseUpdatedAt: task.updatedAt }]);
   const { reset, changes } = await pull(owner, CURSOR);
   assert.deepEqual({ reset, changes }, { reset: false, changes: [{ kind: 'task', record }] });
+});
+
+test('a device that had only ever had notices gets its account’s first record', async () => {
+  const account = await signInAgain(server, newcomer);
+  await push(account, [{ kind: 'project', record: aProject() }]);
+  const { reset, changes } = await pull(account, CURSOR.replaceAll('.23', '.2'));
+  assert.deepEqual([reset, changes.length], [false, 1]);
+});
+
+test('a migration that stops halfway changes nothing, and can be run again', async () => {
+  const { dataDir: folder, saved: database } = await openSaved();
+  const open = () => withDatabase({ dataDir: folder }, () => 'opened');
+  database.exec('create index recordInOrder on record (kind)');
+  await assert.rejects(open(), /already exists/);
+  database.exec('drop index recordInOrder').close();
+  assert.equal(await open(), 'opened');
 });

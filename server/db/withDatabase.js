@@ -14,7 +14,7 @@ export function requireExisting(config) {
 export async function withDatabase(config, job) {
   const db = await openDatabase(config);
   try {
-    await migrate(db);
+    await migrate(db, config);
     return await job(db);
   } finally {
     await db.destroy();

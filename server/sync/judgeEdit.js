@@ -10,8 +10,6 @@ import { DELETED, LIVE, projectIdOf, versionOf, WITH_PROJECT } from './records.j
 // The app corrects its own stamps. This stops any other client from locking a record.
 const MAX_STAMP_LEAD_MS = 24 * 60 * 60 * 1000;
 
-const millisecondsBetween = (from, to) => (from === to ? 0 : Date.parse(to) - Date.parse(from));
-
 const withFields = (edit, fields) => ({ ...edit, record: { ...edit.record, ...fields } });
 
 function nextArrival(batch) {
@@ -27,7 +25,7 @@ function withCompletedAt(batch, edit, stored) {
   return { ...withFields(edit, { completedAt }), amended: true };
 }
 
-function withServerFields(batch, edit, stored) {
+function fillServerFields(batch, edit, stored) {
   const { record } = edit;
   record.createdAt ??= stored?.record.createdAt ?? record.updatedAt;
   if ('ownerId' in record) record.ownerId = batch.actorId;
@@ -58,7 +56,7 @@ function replacesUnseen(batch, edit, stored) {
   // A device's own stamps put its edits in order, even when it missed an answer.
   if (stored.deviceId === batch.deviceId && !edit.restamped) return false;
   // After a tie, a base with that stamp could be either version.
-  const seen = millisecondsBetween(stored.record.updatedAt, edit.baseUpdatedAt) >= stored.wonTie;
+  const seen = Date.parse(edit.baseUpdatedAt) >= stampOf(stored) + stored.wonTie;
   return !seen && !sameContent(edit, versionOf(stored));
 }
 
@@ -96,7 +94,7 @@ function storeArchived(batch, edit, stored) {
 }
 
 function judgeAllowed(batch, given, stored) {
-  let edit = withServerFields(batch, given, stored);
+  let edit = fillServerFields(batch, given, stored);
   const held = stored && versionOf(stored);
   if (stampOf(edit) > batch.now.getTime() + MAX_STAMP_LEAD_MS) {
     if (held && sameContent(edit, held)) return { status: 200, ...held };

@@ -14,7 +14,7 @@ function isMember(batch, project) {
 
 function taskAccess(batch, edit, stored) {
   const home = stored && batch.project(stored.projectId);
-  const target = edit.bare ? home : batch.project(edit.record.projectId);
+  const target = batch.project(edit.record.projectId);
   if (stored && !isMember(batch, home)) return refuse(403, 'no_project');
   if (!isMember(batch, target)) return refuse(target ? 403 : 404, 'no_project');
   const removes = edit.deleted || (home && home !== target);

@@ -40,6 +40,7 @@ const sharedChanges = (db, userId) =>
         .selectFrom('record')
         .select('body')
         .whereRef('record.key', '=', 'change.key')
+        // A former collaborator can come to own an id, once its owner's account is gone.
         .where((row) => row('ownerId', '=', userId).or('projectId', 'in', joined));
       return ['key', 'seq', inReach.as('body')];
     })
@@ -103,7 +104,9 @@ export async function readPage(db, userId, { since, senderId, limit }) {
   const reader = { db, userId, senderId: (resumed && senderId) ?? '' };
   const own = await readOwn(reader, from.own, head.own, limit);
   const shared = await readShared(reader, from.shared, head.logged, limit - own.rows.length);
-  const notices = await readNotices(reader, from.notices, head.logged, NOTICES_PER_PAGE);
+  // Notices wait for the last page of own records, or each would spoil the pages fetched ahead.
+  const room = own.reached < head.own ? 0 : NOTICES_PER_PAGE;
+  const notices = await readNotices(reader, from.notices, head.logged, room);
   const reached = { epoch: head.epoch, shared: shared.reached, notices: notices.reached };
   const cursorAt = (seq) => writeCursor({ ...reached, own: seq });
   return {

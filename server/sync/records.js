@@ -1,13 +1,12 @@
+import { DELETED, LIVE, readBody, WITH_PROJECT } from './storedBody.js';
+
 // Projects and tasks are shared between people, so their ids are global. The other kinds belong to
 // one person, and two people can use the same id (an event's, an achievement's code).
 const isShared = (kind) => kind === 'project' || kind === 'task';
 export const recordKey = (kind, id, ownerId) =>
   isShared(kind) ? `${kind}/${id}` : `${kind}/${id}/${ownerId}`;
 
-export const LIVE = 'live';
-export const DELETED = 'deleted';
-/** A task whose project is deleted. It comes back if the project does. */
-export const WITH_PROJECT = 'withProject';
+export { DELETED, LIVE, WITH_PROJECT };
 
 // Keeps each statement well under both databases' limits on parameters.
 const ROWS_PER_STATEMENT = 1000;
@@ -25,8 +24,7 @@ export const projectIdOf = (kind, record) =>
 
 // Each column that is read has a price, so those that repeat the body are left out.
 function fromRow({ key, ownerId, body, editorId, deviceId, wonTie, seq }) {
-  const { kind, record, deleted, withProject } = JSON.parse(body);
-  const state = withProject ? WITH_PROJECT : deleted ? DELETED : LIVE;
+  const { kind, record, state } = readBody(body);
   const projectId = projectIdOf(kind, record);
   return { key, kind, record, ownerId, projectId, state, editorId, deviceId, wonTie, seq };
 }
@@ -42,7 +40,7 @@ async function selectLive(db, narrow) {
   const rows = await narrow(
     db.selectFrom('record').select('body').where('state', '=', LIVE)
   ).execute();
-  return rows.map(({ body }) => JSON.parse(body).record);
+  return rows.map(({ body }) => readBody(body).record);
 }
 
 /** One live record, or undefined. `ownerId` is needed for every kind but project and task. */

@@ -1,8 +1,6 @@
-import { crc32 } from 'node:zlib';
-import { seal } from '../../core/records/seal.js';
 import { builtOnce, rowWriter } from '../db/builtOnce.js';
 import { wakeUsers } from '../waker.js';
-import { LIVE, WITH_PROJECT } from './records.js';
+import { writeBody } from './storedBody.js';
 
 const CHANGEABLE = ['state', 'body', 'editorId', 'deviceId', 'wonTie', 'seq', 'heldBy'];
 
@@ -23,14 +21,6 @@ const upsertOf = (columns) =>
 const upsertInPlace = upsertOf(CHANGEABLE);
 const upsertMoved = upsertOf([...CHANGEABLE, 'projectId']);
 
-// Made once, here, so that a pull sends it and a device stores it without building it again.
-function bodyOf({ kind, record, state, isChecked }) {
-  const change = { kind, record };
-  if (state !== LIVE) change.deleted = true;
-  if (state === WITH_PROJECT) change.withProject = true;
-  return isChecked ? seal(change, crc32) : JSON.stringify(change);
-}
-
 const toRow = (stored, seq) => ({
   key: stored.key,
   kind: stored.kind,
@@ -38,7 +28,7 @@ const toRow = (stored, seq) => ({
   ownerId: stored.ownerId,
   projectId: stored.projectId,
   state: stored.state,
-  body: bodyOf(stored),
+  body: writeBody(stored),
   editorId: stored.editorId,
   deviceId: stored.deviceId,
   wonTie: stored.wonTie,
@@ -47,7 +37,7 @@ const toRow = (stored, seq) => ({
 });
 
 // An owner's row stays locked until the commit, so their numbers appear in order.
-const takeNumbers = builtOnce((trx, ownerId, count) =>
+const advanceCounter = builtOnce((trx, ownerId, count) =>
   trx
     .updateTable('syncLock')
     .set((eb) => ({ seq: eb('seq', '+', count) }))
@@ -56,7 +46,7 @@ const takeNumbers = builtOnce((trx, ownerId, count) =>
 );
 
 async function numberRows(trx, ownerId, stored) {
-  const [{ seq: last }] = await takeNumbers(trx, ownerId, stored.length);
+  const [{ seq: last }] = await advanceCounter(trx, ownerId, stored.length);
   return stored.map((one, index) => toRow(one, last - stored.length + 1 + index));
 }
 

@@ -126,7 +126,7 @@ export function createShelf({ storage, name, now, onChange }) {
     return !shelf.failure;
   }
 
-  /** Resolves to whether everything in memory is now in storage. It never rejects. */
+  /** Resolves to whether everything set before the call is now in storage. It never rejects. */
   const flush = () => (writing = writing.then(catchUp));
 
   storage.watch(name, (keys) => {

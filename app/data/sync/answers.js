@@ -19,7 +19,7 @@ const resultSchema = z.object({
 });
 const resultsSchema = z.object({ results: z.array(resultSchema) });
 
-/** Changes stay text, to be read one at a time, so that a bad one does not hold up its page. */
+/** Changes stay text. Each meets its schema by itself, so that one cannot hold up its page. */
 export function readPage(answer) {
   const changes = answer.split('\n');
   return { ...pageSchema.parse(JSON.parse(changes.pop())), changes };

@@ -1,6 +1,6 @@
 import { gzipSync, strToU8 } from 'fflate';
 
-// Fewer edits than this fit in a few packets either way.
+// Fewer edits than this are usually a packet or two, and measuring them would cost as much as packing.
 const WORTH_PACKING = 10;
 const PACKED = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' };
 

@@ -136,6 +136,16 @@ test('an edit that gets its whole request refused is set aside, and the rest go 
   );
 });
 
+test('a browser, which packs a large push itself, has it stored', async () => {
+  const { account } = (await twoDevices(server)).a;
+  const browser = await createTestDevice(server, account, { networking: {} });
+  const { id: projectId } = addProject(browser);
+  for (let index = 0; index < 40; index++) browser.save('task', { projectId, title: 'Perücke' });
+  await syncAll(browser);
+  const tasks = await listRecords(server.db, account.id, 'task');
+  assert.equal(tasks.filter(({ title }) => title === 'Perücke').length, 40);
+});
+
 test('an image over the quota stays on the device, and goes up once there is room', async () => {
   const account = await signUp(server, { storageUsedBytes: 500_000_000 });
   const device = await createTestDevice(server, account);

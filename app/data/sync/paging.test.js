@@ -5,6 +5,7 @@ import { MAX_EDITS } from '../../../core/sync/protocol.js';
 import { aProject, aTask, editOf, push } from '../../../server/testing/records.js';
 import { signUp } from '../../../server/testing/signUp.js';
 import { startTestServer } from '../../../server/testing/startTestServer.js';
+import { createMemoryStorage } from '../testing/memoryStorage.js';
 import { createTestDevice, syncAll } from '../testing/testDevice.js';
 
 const server = await startTestServer();
@@ -71,4 +72,25 @@ test('what the server sealed is stored intact, and reads the same after a restar
   }
   await device.restart();
   assert.deepEqual(device.stash.list('task'), pulled);
+});
+
+test('a record that another tab finds damaged comes back to the tab that sent it', async () => {
+  const { account, tasks } = await newDeviceFor(150);
+  const texts = createMemoryStorage();
+  const listeners = new Map();
+  const read = async (name, keys) =>
+    keys?.map((key) => [key, texts.shelf(name).get(key)]) ?? texts.read(name);
+  const storage = { ...texts, read, watch: (name, listener) => listeners.set(name, listener) };
+  const tab = await createTestDevice(server, account, { storage });
+  await syncAll(tab);
+  const { id } = tab.edit('task', tasks[0].id, { title: 'Sent from here' });
+  await syncAll(tab);
+
+  texts.shelf(account.id).set(`task/${id}`, '{broken');
+  await createTestDevice(server, account, { storage: texts });
+  listeners.get(account.id)([`task/${id}`, 'state']);
+  await tab.stash.shelf().flush();
+  assert.equal(tab.stash.get('task', id), undefined);
+  await syncAll(tab);
+  assert.equal(tab.stash.get('task', id).title, 'Sent from here');
 });

@@ -22,9 +22,9 @@ export function createPuller({ shelf, ownerId, http, sender, onNotice }) {
   let { cursor } = shelf.state();
   let caughtUp = false;
 
-  function apply(page, { sharingTheLink }) {
+  function apply(page, { pagesAtOnce }) {
     // A page that waited behind others tells a stale time.
-    if (sharingTheLink === 1) correctClock(shelf, page.now);
+    if (pagesAtOnce === 1) correctClock(shelf, page.now);
     if (page.reset) offerEverything(shelf, ownerId);
     for (const change of page.changes) applyChange(shelf, change);
     for (const notice of page.notices) applyNotice(shelf, notice);
@@ -34,15 +34,15 @@ export function createPuller({ shelf, ownerId, http, sender, onNotice }) {
     shelf.commit();
   }
 
-  function request(since, wait, signal, sharingTheLink = 1) {
+  function request(since, wait, signal, pagesAtOnce = 1) {
     const limit = since ? undefined : FIRST_PAGE;
     const params = { since, wait, limit, senderId: sender.id, format: 'lines' };
-    const timeout = wait * 1000 + TIMEOUT_MS * sharingTheLink;
+    const timeout = wait * 1000 + TIMEOUT_MS * pagesAtOnce;
     const options = { params, signal, timeout, responseType: 'text' };
     const answer = http.get('/sync', undefined, options).then(readPage);
     // A page that was asked for ahead may never be read.
     answer.catch(() => {});
-    return { ...params, sharingTheLink, answer };
+    return { ...params, pagesAtOnce, answer };
   }
 
   /** The requests for the pages after this one, reusing those that are already `travelling`. */
@@ -61,6 +61,7 @@ export function createPuller({ shelf, ownerId, http, sender, onNotice }) {
     // The shelf drops its cursor when it has lost records.
     if (cursor && !shelf.state().cursor) {
       cursor = undefined;
+      sender.renew();
       caughtUp = false;
     }
     return since === cursor && senderId === sender.id;
@@ -73,7 +74,7 @@ export function createPuller({ shelf, ownerId, http, sender, onNotice }) {
     while (travelling.length > 0) {
       const asked = travelling.shift();
       const page = await asked.answer;
-      travelling = await requestsAfter(page, travelling, signal);
+      if (isStillWanted(asked)) travelling = await requestsAfter(page, travelling, signal);
       if (!signal.aborted && isStillWanted(asked)) {
         apply(page, asked);
         await Promise.allSettled(page.notices.map(async (notice) => onNotice(notice)));

@@ -23,7 +23,12 @@ const AS_A_PHONE = {
  * goes through `device.link(send, { method, body })`, which a test can replace to break it.
  */
 export async function createTestDevice(server, account, options = {}) {
-  const { storage = createMemoryStorage(), newId = randomUUID, clockError = 0 } = options;
+  const {
+    storage = createMemoryStorage(),
+    newId = randomUUID,
+    clockError = 0,
+    networking = AS_A_PHONE,
+  } = options;
   const images = new Map();
   const imageFiles = { read: async (key) => images.get(key) ?? null };
   const now = () => new Date(server.clock.now().getTime() + device.clockError);
@@ -57,7 +62,7 @@ export async function createTestDevice(server, account, options = {}) {
       device.account = next;
       await device.stash.open(next?.id);
       if (!next) return;
-      const client = createHttp({ baseUrl: server.url, token: next.token, ...AS_A_PHONE });
+      const client = createHttp({ baseUrl: server.url, token: next.token, ...networking });
       const http = { ...client, get: linked(client, 'get'), post: linked(client, 'post') };
       const onNotice = (notice) => device.notices.push(notice);
       const onStatus = (status) => device.onStatus?.(status);

@@ -8,7 +8,7 @@ export async function up(db) {
   const index = (name, table, columns) =>
     db.schema.createIndex(name).on(table).columns(columns).execute();
 
-  // `body` is the record as JSON. A task's `ownerId` is its project's, and a project's `projectId`
+  // A task's `ownerId` is its project's, and a project's `projectId`
   // is its own id. `editorId` and `deviceId` say who wrote this version.
   await db.schema
     .createTable('record')

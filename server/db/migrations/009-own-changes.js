@@ -9,8 +9,10 @@ export async function up(db) {
   await db.schema.alterTable('record').addColumn('seq', 'bigint', counter).execute();
   await db.schema.alterTable('record').addColumn('heldBy', 'text').execute();
 
-  await sql`update "syncLock" set "seq" = coalesce(
-    (select "seq" from "syncCounter" where "userId" = "ownerId"), 0)`.execute(db);
+  // Own numbers go on from the counter that devices have followed so far.
+  await sql`insert into "syncLock" ("ownerId", "seq")
+    select "userId", "seq" from "syncCounter" where true
+    on conflict ("ownerId") do update set "seq" = excluded."seq"`.execute(db);
   await sql`update "record" set
     "seq" = (select "seq" from "change" where "userId" = "ownerId" and "key" = "record"."key"),
     "body" = '{"kind":"' || "kind" || '","record":' || "body" || case "state"
