@@ -102,7 +102,7 @@ test('its records read back, and a device carries on from its cursor', async () 
 });
 
 test('a device that had only ever had notices gets its account’s first record', async () => {
-  const account = await signInAgain(server, newcomer);
+  const account = await signInAgain(server, newcomer.id);
   await push(account, [{ kind: 'project', record: aProject() }]);
   const { reset, changes } = await pull(account, CURSOR.replaceAll('.23', '.2'));
   assert.deepEqual([reset, changes.length], [false, 1]);
