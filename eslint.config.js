@@ -2,7 +2,12 @@ import expo from 'eslint-config-expo/flat.js';
 import prettier from 'eslint-config-prettier';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
-import { colourSyntax, systemAlert, untranslatedSyntax } from './scripts/lint/interface.js';
+import {
+  colourSyntax,
+  systemAlert,
+  unstyledSyntax,
+  untranslatedSyntax,
+} from './scripts/lint/interface.js';
 import { frameworkFreeRules, layerRules } from './scripts/lint/layers.js';
 import { browserGlobals, hermesProperties, hermesSyntax } from './scripts/lint/phone.js';
 
@@ -45,7 +50,13 @@ export default defineConfig([
     rules: {
       'import/no-nodejs-modules': 'error',
       'no-restricted-properties': ['error', ...hermesProperties, systemAlert],
-      'no-restricted-syntax': ['error', ...hermesSyntax, ...colourSyntax, ...untranslatedSyntax],
+      'no-restricted-syntax': [
+        'error',
+        ...hermesSyntax,
+        ...colourSyntax,
+        ...unstyledSyntax,
+        ...untranslatedSyntax,
+      ],
     },
   },
   { files: ['{app,core}/theme/**'], rules: { 'no-restricted-syntax': ['error', ...hermesSyntax] } },

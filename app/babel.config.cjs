@@ -1,7 +1,10 @@
 module.exports = (api) => {
-  api.cache(true);
+  // A browser needs only nativewind's style sheet: see theme/styling.web.js.
+  const isWeb = api.caller((caller) => caller?.platform === 'web');
   return {
-    presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+    presets: isWeb
+      ? ['babel-preset-expo']
+      : [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
     // Jest cannot run import(), with which hooks and actions load their larger libraries.
     overrides: [
       {

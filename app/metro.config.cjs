@@ -9,7 +9,7 @@ const serverData = path.resolve(__dirname, '..', process.env.DATA_DIR || 'data')
 const escaped = serverData.replace(/[^\w/]/g, '\\$&');
 config.resolver.blockList.push(new RegExp(`^${escaped}([\\\\/]|$)`));
 
-config.resolver.assetExts.push('wasm');
+config.resolver.assetExts.push('wasm', 'woff2');
 
 config.resolver.resolveRequest = (context, name, platform) => {
   // zod re-exports its messages in every language, 300 kB that Metro cannot tell are unused.

@@ -11,7 +11,7 @@ const type = (size, lineHeight) => [scaled(size), scaled(lineHeight)];
 const themed = Object.keys(palettes.cream).map((name) => [name, `var(--${name})`]);
 
 module.exports = {
-  content: { relative: true, files: ['./App.js', './{components,navigation,screens}/**/*.js'] },
+  content: { relative: true, files: ['./Shell.js', './{components,navigation,screens}/**/*.js'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   // React Native Web has its own reset, and Tailwind's would grey out placeholders.

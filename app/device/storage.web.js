@@ -20,34 +20,69 @@ function database() {
 
 const otherTabs = new BroadcastChannel('cosplay-planner-stash');
 
+// IndexedDB charges for each value that it reads, whatever its size. So a shelf's `[key, text]`
+// rows are spread over a few hundred pages, by the random end of their ids.
+const pageOf = (shelf, key) => `${shelf}/${key.slice(-2)}`;
+
+/** The pages that hold `keys`, by name, each as a Map. */
+async function readPages(store, shelf, keys) {
+  const names = [...new Set(keys.map((key) => pageOf(shelf, key)))];
+  const pages = await Promise.all(names.map((name) => store.get(name)));
+  return new Map(names.map((name, index) => [name, new Map(pages[index]?.rows)]));
+}
+
+// Everything that was stored when the tab opened. It stands until any tab writes.
+let early;
+const forgetEarly = () => (early = undefined);
+otherTabs.addEventListener('message', forgetEarly);
+
+async function readEverything() {
+  const reading = (await database()).transaction([RECORDS, VALUES]);
+  const [pages, keys, texts] = await Promise.all([
+    reading.objectStore(RECORDS).getAll(),
+    reading.objectStore(VALUES).getAllKeys(),
+    reading.objectStore(VALUES).getAll(),
+  ]);
+  return { pages, values: new Map(keys.map((key, index) => [key, texts[index]])) };
+}
+
+/** Starts reading for code that has not arrived yet, which finds any failure for itself. */
+export function readAhead() {
+  early = readEverything().catch(forgetEarly);
+}
+
 /** Texts by shelf and key, shared by every open tab. */
 export const storage = {
   async read(shelf, keys) {
-    const { store } = (await database()).transaction(RECORDS);
     if (keys) {
-      return Promise.all(keys.map(async (key) => [key, await store.get(`${shelf}/${key}`)]));
+      const pages = await readPages((await database()).transaction(RECORDS).store, shelf, keys);
+      return keys.map((key) => [key, pages.get(pageOf(shelf, key)).get(key)]);
     }
-    const range = IDBKeyRange.bound(`${shelf}/`, `${shelf}/\uffff`);
-    const [names, texts] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
-    return names.map((name, index) => [name.slice(shelf.length + 1), texts[index]]);
+    const pages = (await early)?.pages ?? (await (await database()).getAll(RECORDS));
+    return pages.flatMap((page) => (page.shelf === shelf ? page.rows : []));
   },
 
   /** Writes nothing if another tab changed one of the keys first, and returns what it stored. */
   async write(shelf, changes) {
     const { store, done } = (await database()).transaction(RECORDS, 'readwrite');
+    forgetEarly();
+    const keys = changes.map(({ key }) => key);
     async function writeUnlessChanged() {
-      const found = await Promise.all(changes.map(({ key }) => store.get(`${shelf}/${key}`)));
-      const clashes = changes.flatMap(({ key, was }, index) =>
-        found[index] === was ? [] : [[key, found[index]]]
-      );
-      if (clashes.length > 0) return clashes;
-      const put = ({ key, text }) =>
-        text === undefined ? store.delete(`${shelf}/${key}`) : store.put(text, `${shelf}/${key}`);
-      await Promise.all(changes.map(put));
-      return [];
+      const pages = await readPages(store, shelf, keys);
+      const clashes = [];
+      for (const { key, text, was } of changes) {
+        const page = pages.get(pageOf(shelf, key));
+        if (page.get(key) !== was) clashes.push([key, page.get(key)]);
+        if (text === undefined) page.delete(key);
+        else page.set(key, text);
+      }
+      const put = ([name, page]) =>
+        page.size > 0 ? store.put({ shelf, rows: [...page] }, name) : store.delete(name);
+      if (clashes.length === 0) await Promise.all([...pages].map(put));
+      return clashes;
     }
     const [clashes] = await Promise.all([writeUnlessChanged(), done]);
-    otherTabs.postMessage({ shelf, keys: changes.map(({ key }) => key) });
+    otherTabs.postMessage({ shelf, keys });
     return clashes;
   },
 
@@ -63,8 +98,17 @@ export const storage = {
   },
 };
 
+async function change(write) {
+  forgetEarly();
+  await write(await database());
+  otherTabs.postMessage({});
+}
+
 export const keyValue = {
-  getItem: async (key) => (await (await database()).get(VALUES, key)) ?? null,
-  setItem: async (key, text) => void (await (await database()).put(VALUES, text, key)),
-  removeItem: async (key) => (await database()).delete(VALUES, key),
+  async getItem(key) {
+    const values = (await early)?.values;
+    return (values ? values.get(key) : await (await database()).get(VALUES, key)) ?? null;
+  },
+  setItem: (key, text) => change((db) => db.put(VALUES, text, key)),
+  removeItem: (key) => change((db) => db.delete(VALUES, key)),
 };

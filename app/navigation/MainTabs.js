@@ -1,14 +1,11 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { CalendarScreen } from '../screens/CalendarScreen';
-import { EventsScreen } from '../screens/EventsScreen';
-import { FriendsScreen } from '../screens/FriendsScreen';
 import { HomeScreen } from '../screens/HomeScreen';
-import { ProjectsScreen } from '../screens/ProjectsScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useSession } from '../store/session';
+import { LaterScreen } from './LaterScreen';
+import { createTabs } from './navigators';
 import { TabBar } from './TabBar';
 
-const Tab = createBottomTabNavigator();
+const Tab = createTabs();
 const OPTIONS = { headerShown: false, freezeOnBlur: true };
 const drawTabBar = (props) => <TabBar {...props} />;
 
@@ -19,10 +16,10 @@ export function MainTabs(props) {
   return (
     <Tab.Navigator screenOptions={OPTIONS} tabBar={drawTabBar}>
       <Tab.Screen name="Home" getComponent={() => HomeScreen} />
-      <Tab.Screen name="Projects" getComponent={() => ProjectsScreen} />
-      <Tab.Screen name="Calendar" getComponent={() => CalendarScreen} />
-      <Tab.Screen name="Events" getComponent={() => EventsScreen} />
-      <Tab.Screen name="Friends" getComponent={() => FriendsScreen} />
+      <Tab.Screen name="Projects" component={LaterScreen} />
+      <Tab.Screen name="Calendar" component={LaterScreen} />
+      <Tab.Screen name="Events" component={LaterScreen} />
+      <Tab.Screen name="Friends" component={LaterScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,16 +1,17 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useMemo } from 'react';
 import { DialogHost } from '../components/ui/dialogs';
 import { useSession } from '../store/session';
 import { useTheme } from '../theme/ThemeProvider';
 import { t } from '../utils/i18n';
+import { LaterScreen } from './LaterScreen';
 import { linking } from './linking';
 import { MainTabs } from './MainTabs';
 import { navigationRef } from './navigationRef';
+import { createStack } from './navigators';
 import { routes } from './routes';
 
-const Stack = createNativeStackNavigator();
+const Stack = createStack();
 const PAGE = { headerShown: false };
 // "Contained" keeps toasts above the sheet on iOS.
 const SHEET = {
@@ -44,11 +45,11 @@ export const RootStack = memo(function RootStack({ onReady }) {
         <Stack.Screen name="Main" component={MainTabs} />
         {routes
           .filter((route) => route.beforeWelcome || !isNew)
-          .map(({ name, screen, sheet }) => (
+          .map(({ name, sheet }) => (
             <Stack.Screen
               key={name}
               name={name}
-              getComponent={screen}
+              component={LaterScreen}
               getId={subjectOf}
               options={sheet && SHEET}
             />

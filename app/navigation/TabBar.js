@@ -1,10 +1,12 @@
-import { View } from 'react-native';
 import { CountDot } from '../components/ui/Badge';
 import { Icon } from '../components/ui/Icon';
 import { Tap } from '../components/ui/Tap';
 import { Text } from '../components/ui/Text';
+import { View } from '../components/ui/View';
+import { useSafeAreaInsets } from '../device/safeArea';
 import { useInvitations } from '../hooks/useEvents';
 import { useFriends } from '../hooks/useFriends';
+import { useSession } from '../store/session';
 import { t } from '../utils/i18n';
 
 const ICONS = {
@@ -15,16 +17,22 @@ const ICONS = {
   Friends: 'users',
 };
 
-export function TabBar({ state, navigation, insets }) {
-  const waiting = { Friends: useFriends().circle.incoming.length, Events: useInvitations().length };
+const Requests = () => <CountDot count={useFriends().circle.incoming.length} />;
+const Invitations = () => <CountDot count={useInvitations().length} />;
+const WAITING = { Friends: Requests, Events: Invitations };
+
+export function TabBar({ state, navigation }) {
+  const { bottom } = useSafeAreaInsets();
+  const hasAccount = useSession((session) => Boolean(session.user));
   return (
     <View
       role="tablist"
       className="flex-row border-t border-line bg-card px-1"
-      style={{ paddingBottom: insets.bottom }}>
+      style={{ paddingBottom: bottom }}>
       {state.routes.map(({ key, name }, index) => {
         const selected = index === state.index;
         const tone = selected ? 'accent-ink' : 'quiet';
+        const Waiting = hasAccount && WAITING[name];
         const title = t(`common.tabs.${name}`);
         return (
           <Tap
@@ -36,7 +44,7 @@ export function TabBar({ state, navigation, insets }) {
             onPress={() => navigation.navigate(name)}>
             <View className={`rounded-full px-4 py-1 ${selected ? 'bg-soft' : ''}`}>
               <Icon name={ICONS[name]} size={21} tone={tone} />
-              <CountDot count={waiting[name]} />
+              {Waiting && <Waiting />}
             </View>
             <Text variant="tiny" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {title}

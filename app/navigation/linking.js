@@ -23,6 +23,8 @@ export const linking = {
     },
   },
   getStateFromPath(path, config) {
+    // Nearly every start is at Home, which need not wait for a pattern to be made of each path.
+    if (path === '/') return { routes: [{ name: 'Main', state: { routes: [{ name: 'Home' }] } }] };
     const state = getStateFromPath(path.replace(BASE, ''), config);
     // Left in, the shortened path would be written back to the address bar.
     if (state) delete findFocusedRoute(state).path;

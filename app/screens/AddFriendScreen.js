@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { standingWith } from '../../core/friends/circle.js';
 import { MAX_SEARCH_LENGTH } from '../../core/friends/schemas.js';
 import { AccountNeeded } from '../components/Account/AccountNeeded';
@@ -14,6 +13,7 @@ import { List } from '../components/ui/List';
 import { QueryStatus } from '../components/ui/QueryStatus';
 import { Screen } from '../components/ui/Screen';
 import { SearchPill } from '../components/ui/SearchPill';
+import { View } from '../components/ui/View';
 import { useFriends } from '../hooks/useFriends';
 import { usePeopleSearch } from '../hooks/usePeopleSearch';
 import { readLink } from '../hooks/useScanning';

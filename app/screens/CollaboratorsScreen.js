@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { isShared } from '../../core/collaborators';
 import { chooseCollaborators, stopCollaborating } from '../actions/collaborators';
 import { MemberRow } from '../components/Collaborator/MemberRow';
@@ -11,6 +10,7 @@ import { QueryStatus } from '../components/ui/QueryStatus';
 import { Screen } from '../components/ui/Screen';
 import { Scroll } from '../components/ui/Scroll';
 import { Text } from '../components/ui/Text';
+import { View } from '../components/ui/View';
 import { useAccountGate } from '../hooks/useAccountGate';
 import { useReadOnlyReason } from '../hooks/useReadOnlyReason';
 import { useStash } from '../hooks/useStash';

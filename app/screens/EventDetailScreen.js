@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { flagEvent, markGoing, refreshEvents, savePlan, withdrawEvent } from '../actions/events';
 import { CompanionRow } from '../components/Event/CompanionRow';
 import { EventChoices } from '../components/Event/EventChoices';
@@ -15,6 +14,7 @@ import { QueryStatus } from '../components/ui/QueryStatus';
 import { Screen } from '../components/ui/Screen';
 import { SectionTitle } from '../components/ui/SectionTitle';
 import { Text } from '../components/ui/Text';
+import { View } from '../components/ui/View';
 import { useAccountGate } from '../hooks/useAccountGate';
 import { useCompany, useEvent, useInvitations } from '../hooks/useEvents';
 import { useToday } from '../hooks/useToday';

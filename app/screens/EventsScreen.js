@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { MAX_CITY_LENGTH } from '../../core/events/schemas';
 import { refreshEvents } from '../actions/events';
 import { EventRow } from '../components/Event/EventRow';
@@ -14,6 +13,7 @@ import { Notice } from '../components/ui/Notice';
 import { QueryStatus } from '../components/ui/QueryStatus';
 import { Screen } from '../components/ui/Screen';
 import { SearchPill } from '../components/ui/SearchPill';
+import { View } from '../components/ui/View';
 import { useAccountGate } from '../hooks/useAccountGate';
 import { useUpcomingEvents } from '../hooks/useEvents';
 import { usePosition } from '../hooks/usePosition';

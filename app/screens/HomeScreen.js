@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { startProject } from '../actions/projects';
 import { BuildStrip } from '../components/Home/BuildStrip';
 import { DueNext } from '../components/Home/DueNext';
@@ -11,6 +10,7 @@ import { Screen } from '../components/ui/Screen';
 import { Scroll } from '../components/ui/Scroll';
 import { SearchLink } from '../components/ui/SearchPill';
 import { SectionTitle } from '../components/ui/SectionTitle';
+import { View } from '../components/ui/View';
 import { useSettled } from '../hooks/useSettled';
 import { activeBuilds } from '../store/builds';
 import { syncNow } from '../store/sync';

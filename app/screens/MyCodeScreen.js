@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { AccountNeeded } from '../components/Account/AccountNeeded';
 import { BareProfileNotice } from '../components/Profile/BareProfileNotice';
 import { BrightCode } from '../components/Profile/BrightCode';
@@ -13,6 +12,7 @@ import { HeaderBar } from '../components/ui/Header';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { Scroll } from '../components/ui/Scroll';
+import { View } from '../components/ui/View';
 import { useShareLink } from '../hooks/useShareLink';
 import { useSession } from '../store/session';
 import { t } from '../utils/i18n';

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { LegalLinks } from '../components/Account/LegalLinks';
 import { Checkout } from '../components/Billing/Checkout';
 import { PlanChoice } from '../components/Billing/PlanChoice';
@@ -14,6 +13,7 @@ import { Screen } from '../components/ui/Screen';
 import { Scroll } from '../components/ui/Scroll';
 import { Text } from '../components/ui/Text';
 import { showToast } from '../components/ui/toasts';
+import { View } from '../components/ui/View';
 import { usePaywall } from '../hooks/usePaywall';
 import { usePlanSummary } from '../hooks/usePlanSummary';
 import { t } from '../utils/i18n';

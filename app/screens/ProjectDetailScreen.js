@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { isDone } from '../../core/tasks';
 import { BuildActions } from '../components/Project/BuildActions';
 import { BuildHeader } from '../components/Project/BuildHeader';
@@ -14,6 +13,7 @@ import { List, typeOfRow } from '../components/ui/List';
 import { Missing } from '../components/ui/Missing';
 import { NoResults } from '../components/ui/NoResults';
 import { Screen } from '../components/ui/Screen';
+import { View } from '../components/ui/View';
 import { useReadOnlyReason } from '../hooks/useReadOnlyReason';
 import { useRevealAdded } from '../hooks/useRevealAdded';
 import { useSettled } from '../hooks/useSettled';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { projectAsTyped, projectForm } from '../../core/planning/forms';
 import { changeProject, createProject, deleteProject, withRoom } from '../actions/projects';
 import { PhotoField } from '../components/Picture/PhotoField';
@@ -15,6 +14,7 @@ import { Missing } from '../components/ui/Missing';
 import { Notice } from '../components/ui/Notice';
 import { SheetScreen } from '../components/ui/Sheet';
 import { FormText } from '../components/ui/TextField';
+import { View } from '../components/ui/View';
 import { useRecordForm } from '../hooks/useRecordForm';
 import { isOwn, readOnlyReason } from '../store/builds';
 import { stash } from '../store/stash';

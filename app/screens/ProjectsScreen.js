@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { BUILD_FILTERS } from '../../core/planning/filters';
 import { BUILD_ORDERS } from '../../core/planning/order';
 import { startProject } from '../actions/projects';
@@ -14,6 +13,7 @@ import { NoResults } from '../components/ui/NoResults';
 import { PillTabs } from '../components/ui/PillTabs';
 import { Screen } from '../components/ui/Screen';
 import { SearchPill } from '../components/ui/SearchPill';
+import { View } from '../components/ui/View';
 import { useBuildShelves } from '../hooks/useBuildShelves';
 import { syncNow } from '../store/sync';
 import { t } from '../utils/i18n';

@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
 import { PickerProblem } from '../components/Reference/PickerProblem';
 import { ReferenceGrid } from '../components/Reference/ReferenceGrid';
 import { categoryChoices } from '../components/Reference/ReferenceViewer';
@@ -11,6 +10,7 @@ import { Header } from '../components/ui/Header';
 import { Notice } from '../components/ui/Notice';
 import { PillTabs } from '../components/ui/PillTabs';
 import { Screen } from '../components/ui/Screen';
+import { ScrollView, View } from '../components/ui/View';
 import { useReadOnlyReason } from '../hooks/useReadOnlyReason';
 import { useReferencePicker, useReferences } from '../hooks/useReferences';
 import { useStash } from '../hooks/useStash';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
 import { CodeSwitch } from '../components/Profile/CodeSwitch';
 import { CameraOff } from '../components/Scan/CameraOff';
 import { PasteLinkSheet } from '../components/Scan/PasteLinkSheet';
@@ -11,6 +10,7 @@ import { openDialog } from '../components/ui/dialogs';
 import { HeaderBar } from '../components/ui/Header';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
+import { ScrollView, View } from '../components/ui/View';
 import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useScanning } from '../hooks/useScanning';
 import { useStash } from '../hooks/useStash';

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { DevicePreferences } from '../components/Account/DevicePreferences';
 import { LegalLinks } from '../components/Account/LegalLinks';
 import { SettingsGroup } from '../components/Account/SettingsGroup';
@@ -11,6 +10,7 @@ import { MenuRow } from '../components/ui/MenuRow';
 import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
 import { Scroll } from '../components/ui/Scroll';
+import { View } from '../components/ui/View';
 import { useAccountGate } from '../hooks/useAccountGate';
 import { signOut, useSession } from '../store/session';
 import { hasUnsent } from '../store/sync';

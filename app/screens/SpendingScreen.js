@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { purseOf } from '../../core/planning/budget';
 import { biggestCosts, sharesOf } from '../../core/planning/spending';
 import { ShareBar } from '../components/Spending/ShareBar';
@@ -12,6 +11,7 @@ import { List, typeOfRow } from '../components/ui/List';
 import { PillTabs } from '../components/ui/PillTabs';
 import { Screen } from '../components/ui/Screen';
 import { SectionTitle } from '../components/ui/SectionTitle';
+import { View } from '../components/ui/View';
 import { useSpendingScope } from '../hooks/useSpendingScope';
 import { t } from '../utils/i18n';
 import { section, taskRow } from '../utils/listRows';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { ScenePage } from '../components/Account/ScenePage';
 import { Button } from '../components/ui/Button';
 import { Notice } from '../components/ui/Notice';
 import { Text } from '../components/ui/Text';
+import { View } from '../components/ui/View';
 import { continueAsGuest, useSession } from '../store/session';
 import { t } from '../utils/i18n';
 

@@ -1,22 +1,30 @@
-import { z } from 'zod';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { keyValue } from '../device/storage';
 
 export const THEME_CHOICES = ['system', 'cream', 'dark'];
 
-const preferencesSchema = z.object({
-  theme: z.enum(THEME_CHOICES).catch('system'),
-  remindersOn: z.boolean().catch(true),
-  groupTasksBy: z.enum(['status', 'piece']).catch('status'),
-});
+// The first of each is its default.
+const CHOICES = {
+  theme: THEME_CHOICES,
+  remindersOn: [true, false],
+  groupTasksBy: ['status', 'piece'],
+};
+
+const checked = (stored) =>
+  Object.fromEntries(
+    Object.entries(CHOICES).map(([name, choices]) => [
+      name,
+      choices.includes(stored?.[name]) ? stored[name] : choices[0],
+    ])
+  );
 
 export const usePreferences = create(
-  persist(() => preferencesSchema.parse({}), {
+  persist(() => checked({}), {
     name: 'preferences',
     version: 1,
     storage: createJSONStorage(() => keyValue),
-    merge: (stored) => preferencesSchema.parse({ ...stored }),
+    merge: checked,
     skipHydration: true,
   })
 );

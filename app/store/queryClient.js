@@ -71,12 +71,19 @@ function saveSoon({ action }) {
   );
 }
 
-/** Brings back the last answers, keeps new ones, and refetches on foreground and reconnection. */
+/** Brings back the last answers, and keeps new ones. */
 export async function openServerAnswers() {
   await persistQueryClientRestore({ queryClient, persister, maxAge: KEEP_MS }).catch(ignore);
   queryClient.getQueryCache().subscribe(saveSoon);
-  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
-  addNetworkStateListener(({ isConnected }) => onlineManager.setOnline(Boolean(isConnected)));
+}
+
+/** Refetches on foreground and reconnection, until the returned function is called. */
+export function followConnection() {
+  const subscriptions = [
+    AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active')),
+    addNetworkStateListener(({ isConnected }) => onlineManager.setOnline(Boolean(isConnected))),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
 export async function forgetServerAnswers() {

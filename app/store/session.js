@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { create } from 'zustand';
 import { signedInSchema, userSchema } from '../../core/accounts/schemas.js';
 import { keyValue } from '../device/storage';
@@ -8,11 +7,6 @@ import { forgetServerAnswers, openServerAnswers } from './queryClient';
 
 const KEY = 'session';
 const SIGNED_OUT = { status: 'welcome', user: null, expired: false };
-
-const storedSchema = z.union([
-  z.object({ status: z.enum(['welcome', 'guest']), user: z.null(), expired: z.boolean() }),
-  z.object({ status: z.literal('account'), user: z.lazy(() => userSchema) }),
-]);
 
 /** `expired` means that the server ended the session, and the account's records are still here. */
 export const useSession = create(() => SIGNED_OUT);
@@ -44,7 +38,9 @@ const expire = () => dropAccount({ expired: true });
 
 async function readStored() {
   try {
-    return storedSchema.parse(JSON.parse(await keyValue.getItem(KEY)));
+    const { status, user, expired } = JSON.parse(await keyValue.getItem(KEY));
+    if (status === 'account') return { status, user: userSchema.parse(user) };
+    return { ...SIGNED_OUT, ...(status === 'guest' && { status }), expired: expired === true };
   } catch {
     return SIGNED_OUT;
   }
@@ -55,7 +51,7 @@ async function open() {
   if (stored.status !== 'account') {
     useSession.setState(stored);
     // iOS keeps the keychain when the app is removed, so a new install can find an old token.
-    await tokenStore.clear().catch(() => {});
+    if (stored.status === 'welcome') await tokenStore.clear().catch(() => {});
     return;
   }
   // A keychain that can't be read may only be locked, so nothing stored is changed here.

@@ -1,8 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
-import { vars } from 'nativewind';
 import { createContext, useContext } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { palettes } from '../../core/theme/palette';
+import { View } from '../components/ui/View';
+import { vars } from './styling';
 
 function makeTheme(name) {
   const colors = palettes[name];

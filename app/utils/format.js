@@ -1,9 +1,9 @@
-import { getLocales } from 'expo-localization';
 import { daysBetween } from '../../core/days';
 import { decimalMarkOf, formatMoney } from '../../core/money/format';
+import { locale } from '../device/locale';
 import { t } from './i18n';
 
-export const locale = getLocales()[0].languageTag;
+export { locale };
 
 const DAY_STYLES = {
   weekday: { weekday: 'short' },

@@ -59,11 +59,10 @@ translator.init({
   interpolation: { escapeValue: false },
 });
 
-// Every row repeats the same few texts, and i18next takes as long to find one as to fill one in.
-const plainTexts = new Map();
+// i18next takes as long to find a text as to fill one in, and most texts need no filling.
+const plainText = (key) => key.split('.').reduce((texts, name) => texts?.[name], english);
 
 export function t(key, values) {
-  if (values || Array.isArray(key)) return translator.t(key, values);
-  if (!plainTexts.has(key)) plainTexts.set(key, translator.t(key));
-  return plainTexts.get(key);
+  const text = !values && !Array.isArray(key) && plainText(key);
+  return typeof text === 'string' ? text : translator.t(key, values);
 }

@@ -1,5 +1,5 @@
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?`;
-const DEGREES = String.raw`([+-]?)(${NUMBER})(?: ?°(?: ?(${NUMBER}) ?'(?: ?(${NUMBER}) ?")?)?)?`;
+const DEGREES = String.raw`([+-]?)(${NUMBER})(?: ?\u00b0(?: ?(${NUMBER}) ?'(?: ?(${NUMBER}) ?")?)?)?`;
 const half = (sides) => `(?:([${sides}]) ?)?${DEGREES}(?: ?([${sides}]))?`;
 const PAIR = new RegExp(`^${half('NS')}(?: ?[,;/] ?| |(?<=[NS]))${half('EW')}$`);
 

@@ -8,7 +8,9 @@ const soonest = (tasks) => firstFew(tasks, TASK_ORDERS.due, NEXT_COUNT);
 const soonestOpen = remember((tasks) => soonest(tasks.filter((t) => t.dueDate && !isDone(t))));
 
 /** The next five open tasks with a due date, late ones first. */
-export const dueNext = (builds) => soonest(builds.flatMap(({ tasks }) => soonestOpen(tasks)));
+export const dueNext = remember((builds) =>
+  soonest(builds.flatMap(({ tasks }) => soonestOpen(tasks)))
+);
 
 export const isLate = (task, today) =>
   Boolean(task.dueDate) && task.dueDate < today && !isDone(task);

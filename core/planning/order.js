@@ -33,9 +33,10 @@ export const sorted = (items, order) => [...items].sort(order);
 export function firstFew(items, order, count) {
   const best = [];
   for (const item of items) {
-    if (best.length === count && order(item, best[count - 1]) >= 0) continue;
-    best.push(item);
-    best.sort(order).splice(count);
+    let place = best.length;
+    while (place > 0 && order(item, best[place - 1]) < 0) place -= 1;
+    if (place < count) best.splice(place, 0, item);
+    if (best.length > count) best.pop();
   }
   return best;
 }

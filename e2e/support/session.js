@@ -15,7 +15,9 @@ async function leaveInStorage(page, contents) {
 
     const writing = request.result.transaction(stores, 'readwrite');
     writing.objectStore('keyValue').put(JSON.stringify(session), 'session');
-    for (const [key, text] of records) writing.objectStore('stash').put(text, `guest/${key}`);
+    for (const [name, rows] of Map.groupBy(records, ([key]) => `guest/${key.slice(-2)}`)) {
+      writing.objectStore('stash').put({ shelf: 'guest', rows }, name);
+    }
     await new Promise((oncomplete, onabort) => Object.assign(writing, { oncomplete, onabort }));
     request.result.close();
     if (token) localStorage.setItem('session-token', token);

@@ -8,13 +8,14 @@ import { glob } from 'tinyglobby';
 import { expoCommand } from './expo.js';
 import { ROOT, WEB_BUILD } from './paths.js';
 import { run } from './run.js';
+import { tunePage } from './webPage.js';
 
 const STAMP = path.join(WEB_BUILD, '.sources');
 const SOURCES = [
   'app/**',
   'core/**',
   'package-lock.json',
-  'scripts/lib/{webBuild,serviceWorker}.js',
+  'scripts/lib/{webBuild,webPage,serviceWorker}.js',
 ];
 const NOT_BUNDLED = ['app/{dist,ios,android,node_modules}/**', '**/testing/**', '**/*.test.js'];
 
@@ -40,6 +41,7 @@ export async function ensureWebBuild() {
 
   console.error('Building the app for the browser…');
   await run(expoCommand(['export', '--platform', 'web', '--output-dir', WEB_BUILD]));
+  await tunePage(WEB_BUILD);
   // Workbox takes a second to load, which an up-to-date build should not pay.
   const { writeServiceWorker } = await import('./serviceWorker.js');
   await writeServiceWorker(WEB_BUILD);

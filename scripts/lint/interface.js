@@ -19,3 +19,17 @@ export const systemAlert = {
   property: 'alert',
   message: "It does nothing in a browser. Use the app's own sheet.",
 };
+
+// A browser has no nativewind runtime, so React Native's own components drop class names there.
+export const unstyledSyntax = [
+  {
+    selector:
+      "ImportDeclaration[source.value='react-native'] > ImportSpecifier[local.name=/^(KeyboardAvoiding|Scroll)?View$/]",
+    message: 'Import it from components/ui/View.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(ActivityIndicator|Pressable|Switch|TextInput)$/] > JSXAttribute[name.name="className"]',
+    message: 'Pass classes with classProps() from theme/styling.',
+  },
+];

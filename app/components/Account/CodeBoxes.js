@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { CODE_LENGTH, digitsIn } from '../../../core/accounts/schemas';
 import { t } from '../../utils/i18n';
 import { Field } from '../ui/Field';
 import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 const PLACES = Array.from({ length: CODE_LENGTH }, (_, place) => place);
 

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { CODE_LENGTH, CODE_MINUTES } from '../../../core/accounts/schemas';
 import { useCountdown } from '../../hooks/useCountdown';
 import { t } from '../../utils/i18n';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { CodeBoxes } from './CodeBoxes';
 
 const RESEND_AFTER_MS = 30_000;

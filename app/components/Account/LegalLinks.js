@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 import { billingSetupQuery } from '../../store/billing';
 import { t } from '../../utils/i18n';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/toasts';
+import { View } from '../ui/View';
 
 const open = (url) =>
   Linking.openURL(url).catch(() => showToast(t('account.links.failed', { url })));

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { canUsePasskeys } from '../../device/passkeys';
 import { t } from '../../utils/i18n';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 /** A button for each of `purposes` ('create', 'sign-in'), on a device that has passkeys. */
 export function PasskeyChoices({ purposes, passkey }) {

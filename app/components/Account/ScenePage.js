@@ -1,12 +1,11 @@
 import { useId, useMemo } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SvgXml } from 'react-native-svg';
+import { useSafeAreaInsets } from '../../device/safeArea';
 import { useTheme } from '../../theme/ThemeProvider';
 import { welcomeScene } from '../../theme/welcomeScene';
+import { SvgXml } from '../ui/svg';
+import { KeyboardAvoidingView, ScrollView, View } from '../ui/View';
 
 const FILL = { flex: 1 };
-const GROW = { flexGrow: 1 };
 
 /** A panel at the foot of a full-bleed picture, which gives way to the keyboard and large text. */
 export function ScenePage({ corner, children }) {
@@ -20,7 +19,7 @@ export function ScenePage({ corner, children }) {
         <ScrollView
           keyboardShouldPersistTaps="handled"
           bounces={false}
-          contentContainerStyle={GROW}>
+          contentContainerClassName="grow">
           <View className="grow" style={{ minHeight: top + 104 }}>
             <View aria-hidden className="absolute inset-0">
               <SvgXml xml={scene} width="100%" height="100%" />

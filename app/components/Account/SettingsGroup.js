@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 export function SettingsGroup({ title, children }) {
   return (

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { fixedColors, gradients } from '../../../core/theme/palette';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Icon } from '../ui/Icon';
+import { View } from '../ui/View';
 
 // Each family is an embroidered patch with its own outline: [colour, lobes, depth of a lobe].
 const PATCHES = {

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { ACHIEVEMENTS } from '../../../core/achievements/catalog';
 import { dayOf } from '../../../core/days';
 import { useStash } from '../../hooks/useStash';
@@ -9,6 +8,7 @@ import { openDialog } from '../ui/dialogs';
 import { Sheet } from '../ui/Sheet';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { AchievementBadge } from './AchievementBadge';
 
 function AchievementSheet({ achievement, unlockedAt, onClose }) {

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { t } from '../../utils/i18n';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 export function PlanChoice({ plans, chosen, onChoose }) {
   return (

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { FREE_LIMITS, SUBSCRIBER_LIMITS } from '../../../core/plans';
 import { t } from '../../utils/i18n';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 export const LIMIT_FIGURES = {
   projects: FREE_LIMITS.activeProjects,

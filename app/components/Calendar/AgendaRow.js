@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { t } from '../../utils/i18n';
 import { TaskRow } from '../Task/TaskRow';
 import { Card } from '../ui/Card';
 import { Gradient } from '../ui/Gradient';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { DEADLINE_ICON, EVENT_ICON } from './marks';
 
 function Milestone({ icon, gradient, title, detail, onPress }) {

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { longDay } from '../../utils/format';
 import { t } from '../../utils/i18n';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { DEADLINE_ICON, EVENT_ICON, TypeDot } from './marks';
 
 function describe({ day, isToday, dots, tasks, deadlines, events }) {

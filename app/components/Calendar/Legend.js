@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { TASK_TYPES } from '../../../core/tasks';
 import { t } from '../../utils/i18n';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { DEADLINE_ICON, EVENT_ICON, TypeDot } from './marks';
 
 function Key({ title, children }) {

@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { dotsFor, firstDayOf, monthOf } from '../../../core/calendar';
 import { locale } from '../../utils/format';
 import { t } from '../../utils/i18n';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { DayCell } from './DayCell';
 
 const dayFormat = (options) => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
+import { View } from '../ui/View';
 
 export const DEADLINE_ICON = 'flag';
 export const EVENT_ICON = 'map-pin';

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { useTeammates } from '../../hooks/useTeammates';
 import { t } from '../../utils/i18n';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { nameOf } from './nameOf';
 
 export function AssigneeLine({ assigneeId }) {

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { placeOf } from '../../../core/events/place';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { DayTile } from './DayTile';
 import { daysOf } from './eventText';
 

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { openEvent } from '../../actions/events';
 import { useStash } from '../../hooks/useStash';
 import { useToday } from '../../hooks/useToday';
@@ -10,6 +9,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { DayTile } from './DayTile';
 import { daysOf, distanceOf } from './eventText';
 

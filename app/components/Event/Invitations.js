@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { View } from 'react-native';
 import { declineInvitation, markGoing } from '../../actions/events';
 import { useInvitations } from '../../hooks/useEvents';
 import { t } from '../../utils/i18n';
@@ -7,6 +6,7 @@ import { Avatar } from '../People/Avatar';
 import { Button } from '../ui/Button';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { EventRow } from './EventRow';
 
 export function InvitationAnswer({ invitation: { event, from } }) {

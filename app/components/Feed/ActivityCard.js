@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { moment } from '../../utils/format';
 import { t } from '../../utils/i18n';
 import { openPerson, PersonName } from '../People/PersonRow';
@@ -8,6 +7,7 @@ import { Icon } from '../ui/Icon';
 import { Ring } from '../ui/Ring';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 const EMBLEMS = {
   project_created: { icon: 'folder-plus', gradient: 'blue' },

@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { useCommentDraft } from '../../hooks/useFeed';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { t } from '../../utils/i18n';
 import { Button } from '../ui/Button';
 import { Input } from '../ui/Input';
 import { Notice } from '../ui/Notice';
+import { View } from '../ui/View';
 
 export function CommentBar({ activityId, onSent }) {
   const { body, type, send, problem, isSending } = useCommentDraft(activityId, onSent);

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { canDeleteComment } from '../../../core/feed/schemas.js';
 import { deleteComment } from '../../hooks/useFeed';
 import { useSession } from '../../store/session';
@@ -11,6 +10,7 @@ import { showMenu } from '../ui/dialogs';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/toasts';
+import { View } from '../ui/View';
 
 export const authorName = ({ author }) => author?.displayName ?? t('feed.deletedUser');
 

@@ -1,12 +1,12 @@
 import { memo } from 'react';
-import { FlatList, View } from 'react-native';
-import { remember } from '../../../core/remember';
 import { openProject } from '../../actions/projects';
 import { StoredImage } from '../Picture/StoredImage';
 import { BuildName } from '../Project/BuildName';
 import { DeadlineBadge } from '../Project/DeadlineBadge';
 import { ProgressDial } from '../Project/ProgressDial';
 import { Card } from '../ui/Card';
+import { Strip } from '../ui/Strip';
+import { View } from '../ui/View';
 
 const GAP = 10;
 const widthOf = ({ project }) => (project.coverKey ? 298 : 230);
@@ -30,35 +30,10 @@ const BuildTile = memo(function BuildTile({ build }) {
   );
 });
 
-const drawTile = ({ item }) => <BuildTile build={item} />;
+const drawTile = (build) => <BuildTile build={build} />;
 const projectIdOf = ({ project }) => project.id;
-const MARGINS = { paddingLeft: 16, paddingRight: 6 };
-
-// Widths are known, so nothing is measured before the first tiles show, as FlashList would.
-const placesOf = remember((builds) => {
-  let offset = MARGINS.paddingLeft;
-  return builds.map((build, index) => {
-    const place = { index, offset, length: widthOf(build) + GAP };
-    offset += place.length;
-    return place;
-  });
-});
-const placeOf = (builds, index) => placesOf(builds)[index];
+const roomFor = (build) => widthOf(build) + GAP;
 
 export function BuildStrip({ builds }) {
-  return (
-    <View className="-mx-4">
-      <FlatList
-        horizontal
-        data={builds}
-        renderItem={drawTile}
-        keyExtractor={projectIdOf}
-        getItemLayout={placeOf}
-        initialNumToRender={3}
-        windowSize={3}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={MARGINS}
-      />
-    </View>
-  );
+  return <Strip items={builds} draw={drawTile} keyOf={projectIdOf} widthOf={roomFor} />;
 }

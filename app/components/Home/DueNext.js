@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { dueNext } from '../../../core/planning/due';
 import { t } from '../../utils/i18n';
 import { TaskRow } from '../Task/TaskRow';
 import { Notice } from '../ui/Notice';
 import { SectionTitle } from '../ui/SectionTitle';
+import { View } from '../ui/View';
 
 export function DueNext({ builds }) {
   const navigation = useNavigation();

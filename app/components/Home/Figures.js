@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, View } from 'react-native';
 import { byCurrency, purseOf } from '../../../core/planning/budget';
 import { addSummaries, summarize } from '../../../core/progress';
 import { shortMoney } from '../../utils/format';
@@ -8,6 +7,7 @@ import { Gradient } from '../ui/Gradient';
 import { Ring } from '../ui/Ring';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { ScrollView, View } from '../ui/View';
 
 function Figure({ gradient, label, value, total, note, percent, onPress }) {
   return (

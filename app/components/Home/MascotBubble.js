@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { encouragementFor } from '../../../core/planning/encouragement';
 import { useToday } from '../../hooks/useToday';
 import { t } from '../../utils/i18n';
 import { Mascot } from '../ui/Mascot';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 export function MascotBubble({ builds }) {
   const { line, mood, ...facts } = encouragementFor(builds, useToday());

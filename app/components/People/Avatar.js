@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { monogramOfPerson } from '../../../core/profiles/monogram';
 import { PictureTile } from '../Profile/PictureTile';
 import { Icon } from '../ui/Icon';
+import { View } from '../ui/View';
 
 const ROUNDING = 18 / 52;
 

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { peopleMatching } from '../../../core/friends/circle.js';
 import { useFriends } from '../../hooks/useFriends';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -13,6 +12,7 @@ import { QueryStatus } from '../ui/QueryStatus';
 import { SearchPill } from '../ui/SearchPill';
 import { Sheet } from '../ui/Sheet';
 import { Tap } from '../ui/Tap';
+import { View } from '../ui/View';
 import { FITS_WITHOUT_SEARCH } from './FriendList';
 import { PersonName } from './PersonRow';
 

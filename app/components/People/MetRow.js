@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useMeeting } from '../../hooks/useMeeting';
 import { navigationRef } from '../../navigation/navigationRef';
 import { metBook } from '../../store/met';
@@ -8,6 +7,7 @@ import { t } from '../../utils/i18n';
 import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { PersonRow } from './PersonRow';
 
 const BADGE_TONES = {

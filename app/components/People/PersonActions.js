@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { useAccountGate } from '../../hooks/useAccountGate';
 import { metBook } from '../../store/met';
 import { useSession } from '../../store/session';
@@ -6,6 +5,7 @@ import { moment } from '../../utils/format';
 import { t } from '../../utils/i18n';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { MeetingControl } from './MeetingControl';
 import { MetNote } from './MetNote';
 import { TieControl } from './TieControl';

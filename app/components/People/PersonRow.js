@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { navigationRef } from '../../navigation/navigationRef';
 import { t } from '../../utils/i18n';
 import { Card } from '../ui/Card';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { Avatar } from './Avatar';
 
 export const openPerson = ({ id }) => navigationRef.navigate('Person', { userId: id });

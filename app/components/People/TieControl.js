@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { standingWith, tieWith } from '../../../core/friends/circle.js';
 import { useFriends } from '../../hooks/useFriends';
 import { useTieActions } from '../../hooks/useTieActions';
 import { t } from '../../utils/i18n';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { View } from '../ui/View';
 
 const OFFERS = {
   none: [{ action: 'request', icon: 'user-plus' }],

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from '../../device/safeArea';
 import { CameraView } from '../../device/scanner';
 import { t } from '../../utils/i18n';
 import { Button } from '../ui/Button';
@@ -10,6 +10,7 @@ import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { Overlay } from '../ui/Overlay';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 function PhotoCamera({ onShot, onFail, onClose }) {
   const { top, bottom } = useSafeAreaInsets();

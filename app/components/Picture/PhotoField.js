@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { t } from '../../utils/i18n';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
+import { View } from '../ui/View';
 import { AddPhotoTile, PhotoTile } from './PhotoTile';
 import { PhotoViewer } from './PhotoViewer';
 

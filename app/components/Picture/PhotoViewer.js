@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from '../../device/safeArea';
 import { t } from '../../utils/i18n';
 import { HeaderBar } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
 import { Overlay } from '../ui/Overlay';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { StoredImage } from './StoredImage';
 import { Zoom } from './Zoom';
 

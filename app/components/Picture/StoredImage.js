@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePictureUri } from '../../hooks/usePictureUri';
 import { t } from '../../utils/i18n';
 import { Icon } from '../ui/Icon';
+import { View } from '../ui/View';
 
 /** A picture by its key. Without a `label` it is decoration, and screen readers skip it. */
 export function StoredImage({ imageKey, thumb = false, label, fit = 'cover', style }) {
@@ -20,7 +21,7 @@ export function StoredImage({ imageKey, thumb = false, label, fit = 'cover', sty
     : { 'aria-hidden': true };
 
   return (
-    <View {...access} style={[styles.frame, style]}>
+    <View {...access} className="items-center justify-center overflow-hidden" style={style}>
       {uri && (
         <Image
           source={{ uri }}
@@ -35,7 +36,3 @@ export function StoredImage({ imageKey, thumb = false, label, fit = 'cover', sty
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-});

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { View } from '../ui/View';
 
 const MAX_SCALE = 5;
 const FILL = { flex: 1 };

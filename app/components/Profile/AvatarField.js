@@ -1,10 +1,10 @@
 import { useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { t } from '../../utils/i18n';
 import { Avatar } from '../People/Avatar';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
+import { View } from '../ui/View';
 
 export function AvatarField({ control, userId }) {
   const { field } = useController({ control, name: 'avatarKey' });

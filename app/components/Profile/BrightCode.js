@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { Pressable, useWindowDimensions } from 'react-native';
 import { useBrightScreen } from '../../hooks/useBrightScreen';
+import { classProps } from '../../theme/styling';
 import { t } from '../../utils/i18n';
 import { Overlay } from '../ui/Overlay';
 import { Text } from '../ui/Text';
@@ -22,7 +23,7 @@ export function BrightCode({ user, onClose }) {
       <Pressable
         role="button"
         aria-label={t('profile.code.closeFullScreen')}
-        className="flex-1 items-center justify-center bg-paper"
+        {...classProps('flex-1 items-center justify-center bg-paper')}
         onPress={onClose}>
         <Text variant="title" numberOfLines={2} {...TEXT}>
           {user.displayName}

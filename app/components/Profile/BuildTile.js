@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { monogramOfBuild } from '../../../core/profiles/monogram';
 import { t } from '../../utils/i18n';
 import { Gradient } from '../ui/Gradient';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { PictureTile } from './PictureTile';
 
 const COVER = { width: '100%', aspectRatio: 1, borderRadius: 18 };

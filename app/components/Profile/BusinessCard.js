@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { shortLink } from '../../../core/profiles/links';
 import { describeSocial } from '../../../core/profiles/socials';
 import { socialIcon } from '../../constants/socialIcons';
@@ -7,6 +6,7 @@ import { Avatar } from '../People/Avatar';
 import { Gradient } from '../ui/Gradient';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { LinkCode } from './LinkCode';
 
 const SOCIALS_THAT_FIT = 3;

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { t } from '../../utils/i18n';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 export function ReachNote({ isLocal }) {
   if (isLocal) return <Notice tone="warn" icon="home" text={t('profile.code.local')} />;

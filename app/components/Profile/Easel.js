@@ -1,4 +1,5 @@
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { View } from '../ui/View';
 
 const SHEET_MARGINS = 40;
 const SHARE_OF_HEIGHT = 0.46;
@@ -15,7 +16,7 @@ export function Easel({ ref, width, height, children }) {
     <View
       className="items-center justify-center self-center overflow-hidden rounded-control border border-line"
       style={{ width: width * scale, height: height * scale }}>
-      <View style={{ width, height, transform: [{ scale }] }}>
+      <View style={{ width, height, transform: `scale(${scale})` }}>
         {/* Android would otherwise flatten this view away. */}
         <View ref={ref} collapsable={false} style={{ width, height }}>
           {children}

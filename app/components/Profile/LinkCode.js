@@ -1,10 +1,11 @@
 import { create } from 'qrcode';
 import { memo, useMemo } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { PixelRatio } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { shortLink } from '../../../core/profiles/links';
 import { fixedColors } from '../../../core/theme/palette';
 import { t } from '../../utils/i18n';
+import { View } from '../ui/View';
 
 const CORRECTION = 'M';
 const MARGIN_MODULES = 4;

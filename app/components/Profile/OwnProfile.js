@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { useAccountGate } from '../../hooks/useAccountGate';
 import { useShareLink } from '../../hooks/useShareLink';
 import { useShowcase } from '../../hooks/useShowcase';
@@ -7,6 +6,7 @@ import { t } from '../../utils/i18n';
 import { Button } from '../ui/Button';
 import { Mascot } from '../ui/Mascot';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { BareProfileNotice } from './BareProfileNotice';
 import { ProfileView } from './ProfileView';
 import { StitchedCard } from './StitchedCard';

@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePictureUri } from '../../hooks/usePictureUri';
 import { serverUrl } from '../../store/api';
 import { Gradient } from '../ui/Gradient';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 /** A picture by its public `path` or its key, over a monogram that shows until it has loaded. */
 export function PictureTile({ path, imageKey, monogram, letterSize, style }) {

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { t } from '../../utils/i18n';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { BuildTile } from './BuildTile';
 import { NamePlate } from './NamePlate';
 import { SocialLink } from './SocialLink';

@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
 import { shortLink } from '../../../core/profiles/links';
 import { shareFile } from '../../device/share';
 import { useArtworkExport } from '../../hooks/useArtworkExport';
@@ -8,6 +7,7 @@ import { Button } from '../ui/Button';
 import { PillTabs } from '../ui/PillTabs';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { Easel } from './Easel';
 import { LinkCode } from './LinkCode';
 import { NamePlate } from './NamePlate';

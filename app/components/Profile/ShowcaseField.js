@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import { monogramOfBuild } from '../../../core/profiles/monogram';
 import { MAX_PROFILE } from '../../../core/profiles/schemas';
 import { useOwnProjects } from '../../hooks/useShowcase';
@@ -15,6 +14,7 @@ import { List } from '../ui/List';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { PictureTile } from './PictureTile';
 
 const max = MAX_PROFILE.showcase;

@@ -1,5 +1,4 @@
 import { openURL } from 'expo-linking';
-import { View } from 'react-native';
 import { describeSocial } from '../../../core/profiles/socials';
 import { socialIcon } from '../../constants/socialIcons';
 import { t } from '../../utils/i18n';
@@ -7,6 +6,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/toasts';
+import { View } from '../ui/View';
 
 export function SocialLink({ social }) {
   const { network, name, label, url } = describeSocial(social);

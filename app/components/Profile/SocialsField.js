@@ -1,5 +1,4 @@
 import { useController, useFieldArray } from 'react-hook-form';
-import { View } from 'react-native';
 import { socialRowOf } from '../../../core/profiles/form';
 import { shortLink } from '../../../core/profiles/links';
 import { MAX_PROFILE } from '../../../core/profiles/schemas';
@@ -17,6 +16,7 @@ import { IconButton } from '../ui/IconButton';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { View } from '../ui/View';
 
 const CHOICES = [...Object.keys(NETWORKS), WEBSITE];
 

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Gradient } from '../ui/Gradient';
+import { View } from '../ui/View';
 
 /** The sunset patch with a running stitch that a person's name sits on, wherever it is shown. */
 export function StitchedCard({ className = '', children }) {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { archiveProject, unarchiveProject } from '../../actions/projects';
 import { useShareToFeed } from '../../hooks/useShareToFeed';
 import { isOwn } from '../../store/builds';
@@ -7,6 +6,7 @@ import { t } from '../../utils/i18n';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 function RoundAction({ icon, title, onPress }) {
   return (

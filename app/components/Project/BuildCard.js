@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { purseOf } from '../../../core/planning/budget';
 import { openProject } from '../../actions/projects';
 import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
@@ -9,6 +8,7 @@ import { t } from '../../utils/i18n';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { BudgetBar } from './BudgetBar';
 import { BuildName } from './BuildName';
 import { Cover } from './Cover';

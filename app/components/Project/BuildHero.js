@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { purseOf } from '../../../core/planning/budget';
 import { paceOf } from '../../../core/planning/pace';
 import { useStash } from '../../hooks/useStash';
@@ -11,6 +10,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { BudgetBar } from './BudgetBar';
 import { BudgetOutlook, SpentOfBudget } from './BudgetOutlook';
 import { Cover } from './Cover';

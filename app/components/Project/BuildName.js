@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 /** The character, with the series beneath it. */
 export function BuildName({ project, variant = 'name', lines = 2, className }) {

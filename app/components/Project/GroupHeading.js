@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { money, shortMoney } from '../../utils/format';
 import { t } from '../../utils/i18n';
 import { openDialog } from '../ui/dialogs';
@@ -8,6 +7,7 @@ import { IconButton } from '../ui/IconButton';
 import { Ring } from '../ui/Ring';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { PieceSheet } from './PieceSheet';
 
 /** A counted heading with what its tasks cost. With `onPress` it folds its group. */

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { shortMoney } from '../../utils/format';
 import { t } from '../../utils/i18n';
+import { View } from '../ui/View';
 
 /** Solid for what is spent and pale for what is still to pay. A `notch` marks an amount on it. */
 export function SplitBar({ spent, toPay, scale, notch, isOver, currency, className = 'h-2.5' }) {

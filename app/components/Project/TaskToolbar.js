@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { DUE_FILTERS } from '../../../core/planning/filters';
 import { TASK_ORDERS } from '../../../core/planning/order';
 import { setPreference } from '../../store/preferences';
@@ -8,6 +7,7 @@ import { typeOptions } from '../Task/TaskFields';
 import { ChipGroup } from '../ui/ChipGroup';
 import { FilterButton, FilterCard } from '../ui/Filters';
 import { PillTabs } from '../ui/PillTabs';
+import { View } from '../ui/View';
 
 export function TaskToolbar({ groupBy, filters }) {
   return (

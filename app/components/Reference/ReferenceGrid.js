@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { t } from '../../utils/i18n';
 import { PhotoTile } from '../Picture/PhotoTile';
 import { List } from '../ui/List';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { referenceLabel, viewReferences } from './ReferenceViewer';
 
 export function ReferenceGrid({ references, tagged, readOnly, ...list }) {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, View } from 'react-native';
 import { useReferencePicker, useReferences } from '../../hooks/useReferences';
 import { t } from '../../utils/i18n';
 import { AddPhotoTile, PhotoTile } from '../Picture/PhotoTile';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { ScrollView, View } from '../ui/View';
 import { PickerProblem } from './PickerProblem';
 import { referenceLabel, viewReferences } from './ReferenceViewer';
 

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { useStorage } from '../../hooks/useReferences';
 import { locale } from '../../utils/format';
 import { t } from '../../utils/i18n';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 const NEARLY_FULL = 0.95;
 const oneDecimal = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });

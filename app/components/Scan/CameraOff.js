@@ -1,7 +1,7 @@
-import { ScrollView } from 'react-native';
 import { openCameraSettings } from '../../device/scanner';
 import { t } from '../../utils/i18n';
 import { EmptyState } from '../ui/EmptyState';
+import { ScrollView } from '../ui/View';
 
 export function CameraOff({ access, onRetry }) {
   const cause = access === 'denied' && !openCameraSettings ? 'deniedInBrowser' : access;

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { copyText } from '../../device/share';
 import { useMeeting } from '../../hooks/useMeeting';
 import { useStash } from '../../hooks/useStash';
@@ -17,6 +17,7 @@ import { IconButton } from '../ui/IconButton';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/toasts';
+import { View } from '../ui/View';
 
 function ResultCard({ title, top, onClose, children }) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CameraView, QR_ONLY, useScreenKeptOn } from '../../device/scanner';
 import { t } from '../../utils/i18n';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 const CORNERS = [
   'left-0 top-0 rounded-tl-card border-l-4 border-t-4',

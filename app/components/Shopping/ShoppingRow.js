@@ -1,6 +1,5 @@
 import { openURL } from 'expo-linking';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { toMils } from '../../../core/money/mils';
 import { isDone, isPaid } from '../../../core/tasks';
 import { setStatus } from '../../actions/tasks';
@@ -12,6 +11,7 @@ import { RowFrame } from '../Task/RowFrame';
 import { openDialog } from '../ui/dialogs';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { PriceSheet } from './PriceSheet';
 
 export const ShoppingRow = memo(function ShoppingRow({ task: listed }) {

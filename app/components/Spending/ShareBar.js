@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { money } from '../../utils/format';
 import { SplitBar } from '../Project/SplitBar';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { shareName } from './shareName';
 
 /** One bar of a chart by piece or by project, drawn against the dearest (`scale`). */

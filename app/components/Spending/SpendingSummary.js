@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { money, shortMoney } from '../../utils/format';
 import { t } from '../../utils/i18n';
 import { BudgetBar } from '../Project/BudgetBar';
@@ -6,6 +5,7 @@ import { BudgetOutlook, SpentOfBudget } from '../Project/BudgetOutlook';
 import { Card } from '../ui/Card';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 export function SpendingSummary({ purse, onOpen }) {
   const { currency, unbudgeted } = purse;

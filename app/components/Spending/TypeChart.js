@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { percentOf } from '../../../core/progress';
 import { TYPE_ICONS } from '../../constants/icons';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -9,6 +8,7 @@ import { Icon } from '../ui/Icon';
 import { Circle, Svg } from '../ui/svg';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 const SIZE = 108;
 const RING = { cx: SIZE / 2, cy: SIZE / 2, r: 43, strokeWidth: 22 };

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { useStash } from '../../hooks/useStash';
 import { moment } from '../../utils/format';
 import { t } from '../../utils/i18n';
@@ -7,6 +6,7 @@ import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { actionsFor } from './notSavedActions';
 import { differencesOf, explanationOf, titleOf } from './notSavedText';
 

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { stash } from '../../store/stash';
 import { syncNow } from '../../store/sync';
 import { t } from '../../utils/i18n';
@@ -7,6 +6,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { useSyncSummary } from './useSyncSummary';
 
 const RETRIES = {

@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
 import { readTyped } from '../../../core/lists/readTyped';
 import { toMils } from '../../../core/money/mils';
 import { addTasks } from '../../actions/tasks';
@@ -13,6 +12,7 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 /** What was understood besides the name, shown before Enter is pressed. */
 function Understood({ tasks, currency, today }) {

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { isDone, nextStatus } from '../../../core/tasks';
 import { openTask } from '../../actions/tasks';
 import { STATUS_ICONS } from '../../constants/icons';
@@ -9,6 +8,7 @@ import { Arrive, FadeAway } from '../ui/Motion';
 import { Swipe } from '../ui/Swipe';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 /** What every row of a task has: the tick, the swipe, and a name that opens it. */
 export function RowFrame({

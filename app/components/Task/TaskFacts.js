@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { assigneeIdOf, isShared } from '../../../core/collaborators';
 import { daysBetween } from '../../../core/days';
 import { isLate } from '../../../core/planning/due';
@@ -11,6 +10,7 @@ import { t } from '../../utils/i18n';
 import { AssigneeLine } from '../Collaborator/AssigneeLine';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 function dueFact(task, project, today) {
   if (!task.dueDate || isDone(task)) return null;

@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { reminderAfterDueChange } from '../../../core/planning/due';
 import { suggestPieces } from '../../../core/planning/groups';
 import { isDueAfterDeadline } from '../../../core/planning/pace';
@@ -14,6 +13,7 @@ import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { DateField } from '../ui/DateField';
 import { FormText } from '../ui/TextField';
+import { View } from '../ui/View';
 import { AmountField } from './AmountField';
 
 const MAX_SUGGESTIONS = 8;

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { toMils } from '../../../core/money/mils';
 import { chooseStatus, setStatus, toggleDone } from '../../actions/tasks';
 import { useLiveTask } from '../../hooks/useLiveTask';
@@ -8,6 +7,7 @@ import { t } from '../../utils/i18n';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { RowFrame } from './RowFrame';
 import { TaskFacts } from './TaskFacts';
 

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { t } from '../../utils/i18n';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 /** Takes counts of `projects`, `tasks` and `pictures`. */
 export function BackupFigures(counts) {

@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { percentOf } from '../../../core/progress';
 import { t } from '../../utils/i18n';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Ring } from '../ui/Ring';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 export function BackupProgress({ work: { job, done, total }, onStop }) {
   const title = t(`transfer.backup.working.${job}`);

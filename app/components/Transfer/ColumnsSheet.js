@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { t } from '../../utils/i18n';
 import { optionsFor } from '../../utils/options';
 import { Badge } from '../ui/Badge';
@@ -7,6 +6,7 @@ import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
 import { MenuRow, SwitchRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
+import { View } from '../ui/View';
 
 const MAX_SAMPLE = 40;
 

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { toMils } from '../../../core/money/mils';
 import { money } from '../../utils/format';
 import { t } from '../../utils/i18n';
@@ -7,6 +6,7 @@ import { TaskFacts } from '../Task/TaskFacts';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 const MAX_SHOWN = 300;
 export const shownText = (row) => row.text.slice(0, MAX_SHOWN);

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { shortMoney } from '../../utils/format';
 import { t } from '../../utils/i18n';
 import { Button } from '../ui/Button';
@@ -7,6 +6,7 @@ import { Screen } from '../ui/Screen';
 import { Scroll } from '../ui/Scroll';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { View } from '../ui/View';
 
 // A fixed height keeps the error and the buttons in sight under a long list.
 const LIST_BOX = { height: 260 };

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { money } from '../../utils/format';
 import { t } from '../../utils/i18n';
 import { Gradient } from '../ui/Gradient';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 
 function Figure({ label, value, className }) {
   return (

@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { locale } from '../../utils/format';
 import { t } from '../../utils/i18n';
 import { CurrencyField } from '../Project/CurrencyField';
 import { AmountField } from '../Task/AmountField';
 import { Bound } from '../ui/Bound';
 import { FormText } from '../ui/TextField';
+import { View } from '../ui/View';
 
 export function NewProjectFields({ form: { control }, currency }) {
   return (

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Text } from './Text';
+import { View } from './View';
 
 const TINTS = {
   'accent-ink': 'bg-soft',

@@ -1,9 +1,10 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { View } from './View';
 
 const KINDS = {
   primary: { Face: Gradient, face: '', tone: 'on-accent' },

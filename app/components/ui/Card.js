@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Tap } from './Tap';
+import { View } from './View';
 
 export function Card({ small, className = '', ...props }) {
   const Frame = props.onPress ? Tap : View;

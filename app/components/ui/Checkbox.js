@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
+import { View } from './View';
 
 export function Checkbox({ checked, disabled, ...props }) {
   const box = checked ? 'border-accent bg-accent' : 'border-control';

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { View } from './View';
 
 /** With role `radio` or `checkbox` it shows a choice; by default it is a small button. */
 export function Chip({ title, icon, iconTone = 'quiet', selected, role = 'button', ...props }) {

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Chip } from './Chip';
 import { Field } from './Field';
+import { View } from './View';
 
 /** `options` are `{ value, title, icon? }`. With `multiple`, `value` is an array. */
 export function ChipGroup({ label, options, value, onChange, multiple, disabled, ...field }) {

@@ -1,7 +1,7 @@
 import { Component } from 'react';
-import { View } from 'react-native';
 import { t } from '../../utils/i18n';
 import { EmptyState } from './EmptyState';
+import { View } from './View';
 
 /** Shows a way out, instead of a blank app, when a screen throws. */
 export class CrashNet extends Component {

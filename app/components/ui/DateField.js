@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { t } from '../../utils/i18n';
 import { DayInput } from './DayInput';
 import { Field, fieldBox } from './Field';
 import { IconButton } from './IconButton';
+import { View } from './View';
 
 /** `value` is a day ("2027-02-14") or null. */
 export function DateField({ label, value, onChange, disabled, ...field }) {

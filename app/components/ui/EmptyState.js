@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { Button } from './Button';
 import { Mascot } from './Mascot';
 import { Text } from './Text';
+import { View } from './View';
 
 /** `action` takes a Button's props. Children are further things to do. */
 export function EmptyState({ title, text, mood = 'curious', small, action, children }) {

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Text } from './Text';
+import { View } from './View';
 
 /** A label above a control, and its error or hint below. */
 export function Field({ label, error, hint, className = '', children }) {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { t } from '../../utils/i18n';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { View } from './View';
 
 export function HeaderBar({ children }) {
   return <View className="flex-row items-center gap-1.5 px-3.5 pb-2 pt-3">{children}</View>;

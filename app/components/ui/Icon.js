@@ -1,5 +1,5 @@
-import Feather from '@expo/vector-icons/Feather';
 import { fixedColors } from '../../../core/theme/palette';
+import { iconFont } from '../../theme/iconFont';
 import { useTheme } from '../../theme/ThemeProvider';
 import { BareText } from './bare';
 
@@ -11,8 +11,8 @@ export function Icon({ name, size = 20, tone = 'ink' }) {
       aria-hidden
       allowFontScaling={false}
       className="web:select-none"
-      style={{ fontFamily: Feather.getFontFamily(), fontSize: size, color }}>
-      {String.fromCodePoint(Feather.glyphMap[name])}
+      style={{ fontFamily: iconFont.family, fontSize: size, color }}>
+      {String.fromCodePoint(iconFont.letters[name])}
     </BareText>
   );
 }

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { CountDot } from './Badge';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
+import { View } from './View';
 
 const KINDS = {
   outline: { Face: View, face: 'border border-line bg-card', tone: 'ink' },

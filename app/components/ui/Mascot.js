@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { mascotSvg } from '../../../core/theme/mascot';
 import { SvgXml } from './svg';
+import { View } from './View';
 
 /** Moods: happy, cheering, curious, determined. */
 export const Mascot = memo(function Mascot({ mood = 'happy', size = 72 }) {

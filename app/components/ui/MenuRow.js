@@ -1,10 +1,11 @@
-import { Switch, View } from 'react-native';
+import { Switch } from 'react-native';
 import { fixedColors } from '../../../core/theme/palette';
 import { useTheme } from '../../theme/ThemeProvider';
 import { tintOf } from './Badge';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { View } from './View';
 
 /** A row of a menu or of settings. `end` is what stands at its right: a chevron by default. */
 export function MenuRow({ icon, title, detail, danger, end, ...props }) {

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import Animated, { FadeInDown, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { View } from './View';
 
 // Reanimated skips all of these when the system asks for reduced motion.
 const ARRIVE = FadeInDown.springify().withInitialValues({ opacity: 0.4 });

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { tintOf } from './Badge';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { View } from './View';
 
 /** A tinted line that explains something, with at most one thing to do about it. */
 export function Notice({ text, tone = 'accent-ink', icon = 'info', action, className = '' }) {

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { View } from './View';
 
 // A Modal cannot open over another, and a picker cannot open while one is closing.
 export function Overlay({ onClose, children }) {

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { Gradient } from './Gradient';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { View } from './View';
 
 /** `tabs` are `{ value, title, count? }`. */
 export function PillTabs({ tabs, value, onChange, className = '' }) {

@@ -1,11 +1,9 @@
-import { ActivityIndicator } from 'react-native';
-import { useTheme } from '../../theme/ThemeProvider';
 import { t } from '../../utils/i18n';
 import { Notice } from './Notice';
+import { Spinner } from './Spinner';
 
 /** Goes above a query's data: a spinner at first, then nothing, or why it may be out of date. */
 export function QueryStatus({ query, className = 'mb-3' }) {
-  const { colors } = useTheme();
   const error = query.error ?? query.failureReason;
   const offline = query.isPaused || error?.status === 0;
   if (offline || error) {
@@ -20,8 +18,5 @@ export function QueryStatus({ query, className = 'mb-3' }) {
       />
     );
   }
-  if (!query.isLoading) return null;
-  return (
-    <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} className="py-8" />
-  );
+  return query.isLoading ? <Spinner /> : null;
 }

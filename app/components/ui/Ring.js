@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { percent as formatPercent } from '../../utils/format';
 import { Arc } from './Arc';
 import { Circle, Svg } from './svg';
 import { Text } from './Text';
+import { View } from './View';
 
 function variantFor(size) {
   if (size >= 80) return 'name';

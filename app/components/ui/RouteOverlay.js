@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from './View';
 
 /** The navigator already draws a sheet's route above the rest, and handles Back. */
 export function RouteOverlay({ label, children }) {

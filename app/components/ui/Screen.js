@@ -1,5 +1,5 @@
-import { KeyboardAvoidingView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from '../../device/safeArea';
+import { KeyboardAvoidingView, View } from './View';
 
 /** A page clear of the status bar and keyboard. In a tab, the tab bar covers the home bar. */
 export function Screen({ header, footer, inTab, children }) {

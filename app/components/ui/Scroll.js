@@ -1,5 +1,5 @@
-import { ScrollView, View } from 'react-native';
 import { useRefreshControl } from './useRefreshControl';
+import { ScrollView, View } from './View';
 
 /** A scrolling page with the usual margins, for content that does not grow with the data. */
 export function Scroll({ onRefresh, className = 'gap-4', children, ...props }) {

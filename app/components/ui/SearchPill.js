@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { t } from '../../utils/i18n';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { View } from './View';
 
 const PILL = 'min-h-12 flex-row items-center gap-2 rounded-control bg-chip pl-3.5';
 

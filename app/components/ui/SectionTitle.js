@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { View } from './View';
 
 export function SectionTitle({ title, action, className = '' }) {
   return (

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Pressable } from 'react-native';
+import { useSafeAreaInsets } from '../../device/safeArea';
+import { classProps } from '../../theme/styling';
 import { t } from '../../utils/i18n';
 import { holdOffTaps } from './holdOffTaps';
 import { IconButton } from './IconButton';
@@ -9,6 +10,7 @@ import { Rise } from './Motion';
 import { Overlay } from './Overlay';
 import { RouteOverlay } from './RouteOverlay';
 import { Text } from './Text';
+import { KeyboardAvoidingView, ScrollView, View } from './View';
 
 const AT_THE_FOOT = { flex: 1, justifyContent: 'flex-end' };
 
@@ -19,12 +21,12 @@ function SheetFrame({ title, onClose, actions, footer, holdsList, children }) {
     return holdOffTaps;
   }, []);
   return (
-    <KeyboardAvoidingView behavior="padding" style={[AT_THE_FOOT, { paddingTop: top + 24 }]}>
+    <KeyboardAvoidingView behavior="padding" style={{ ...AT_THE_FOOT, paddingTop: top + 24 }}>
       <Pressable
         aria-hidden
         tabIndex={-1}
         testID="scrim"
-        className="absolute inset-0 bg-scrim"
+        {...classProps('absolute inset-0 bg-scrim')}
         onPress={onClose}
       />
       <Rise>

@@ -1,5 +1,14 @@
+html {
+  -webkit-text-size-adjust: 100%;
+  -webkit-tap-highlight-color: transparent;
+}
+
+body {
+  margin: 0;
+}
+
 /* React Native's defaults. `:where` has no specificity, so any Tailwind class overrides them. */
-:where(.bare-text, .bare-button) {
+:where(.bare-view, .bare-text, .bare-button) {
   position: relative;
   box-sizing: border-box;
   margin: 0;
@@ -38,17 +47,33 @@
   overflow: clip;
 }
 
-:where(.bare-button) {
+:where(.bare-view, .bare-button) {
   z-index: 0;
   display: flex;
   flex: 0 0 auto;
   flex-direction: column;
   align-content: flex-start;
   align-items: stretch;
+  min-width: 0;
+  min-height: 0;
+}
+
+:where(.bare-button) {
   background: none;
   touch-action: manipulation;
 }
 
 :where(.bare-button:enabled) {
   cursor: pointer;
+}
+
+:where(.bare-scroll-x) {
+  flex: 1 1 auto;
+  flex-direction: row;
+  overflow: auto hidden;
+}
+
+:where(.bare-scroll-y) {
+  flex: 1 1 auto;
+  overflow: hidden auto;
 }

@@ -1,4 +1,4 @@
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { t } from '../../utils/i18n';
 import { Button } from './Button';
@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { MenuRow } from './MenuRow';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { View } from './View';
 
 const useDialogs = create(() => ({ dialogs: [] }));
 let opened = 0;

@@ -1,9 +1,3 @@
-import { CollaboratorsScreen } from '../../screens/CollaboratorsScreen';
-
 export const collaboratorRoutes = [
-  {
-    name: 'Collaborators',
-    path: 'projects/:projectId/collaborators',
-    screen: () => CollaboratorsScreen,
-  },
+  { name: 'Collaborators', path: 'projects/:projectId/collaborators' },
 ];

@@ -1,7 +1,4 @@
-import { EventDetailScreen } from '../../screens/EventDetailScreen';
-import { EventSubmitScreen } from '../../screens/EventSubmitScreen';
-
 export const eventRoutes = [
-  { name: 'EventDetail', path: 'events/:eventId', screen: () => EventDetailScreen },
-  { name: 'EventSubmit', path: 'submit-event', screen: () => EventSubmitScreen, sheet: true },
+  { name: 'EventDetail', path: 'events/:eventId' },
+  { name: 'EventSubmit', path: 'submit-event', sheet: true },
 ];

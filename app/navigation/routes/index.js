@@ -9,7 +9,7 @@ import { syncRoutes } from './sync';
 import { transferRoutes } from './transfer';
 
 /**
- * Every screen above the tabs. `screen` returns the component, so that its code runs on first use.
+ * Every screen above the tabs. `later.js` exports its component under its `name`.
  * `path` is its address, `sheet` draws it over the screen below, and `beforeWelcome` lets it open
  * for someone who is neither a guest nor signed in.
  */

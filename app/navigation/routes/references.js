@@ -1,5 +1,1 @@
-import { ReferencesScreen } from '../../screens/ReferencesScreen';
-
-export const referenceRoutes = [
-  { name: 'References', path: 'references', screen: () => ReferencesScreen },
-];
+export const referenceRoutes = [{ name: 'References', path: 'references' }];

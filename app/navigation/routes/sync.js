@@ -1,3 +1,1 @@
-import { NotSavedScreen } from '../../screens/NotSavedScreen';
-
-export const syncRoutes = [{ name: 'NotSaved', path: 'not-saved', screen: () => NotSavedScreen }];
+export const syncRoutes = [{ name: 'NotSaved', path: 'not-saved' }];

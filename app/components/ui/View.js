@@ -1,0 +1,1 @@
+export { KeyboardAvoidingView, ScrollView, View } from 'react-native';
