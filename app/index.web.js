@@ -1,7 +1,6 @@
 // A browser's first script is small, and sets off whatever can go on while the second arrives.
 import 'expo/src/Expo.fx';
 import './global.css';
-import { createRoot } from 'react-dom/client';
 import { readAhead } from './device/storage.web';
 import { enableOfflineStart } from './start/offlineStart.web';
 import { loadFonts } from './theme/fonts';
@@ -12,11 +11,5 @@ readAhead();
 loadFonts().catch(() => {});
 enableOfflineStart();
 
-// Not registerRootComponent, which loads the style engine of React Native Web. Home needs none.
-const root = createRoot(document.getElementById('root'));
-
-// The page lists the second script too (scripts/lib/webPage.js), so by then it is here.
-document.addEventListener('DOMContentLoaded', async () => {
-  const { drawFirstScreen } = await import('./start/firstScreen.web');
-  drawFirstScreen(root);
-});
+// The built page lists the second script itself, and runs it on arrival: scripts/lib/webPage.js.
+document.addEventListener('DOMContentLoaded', () => import('./start/firstScreen.web'));

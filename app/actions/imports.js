@@ -1,3 +1,4 @@
+import { toTaskRecord } from '../../core/sheets/importer';
 import { ask } from '../components/ui/dialogs';
 import { newId } from '../device/ids';
 import { stash } from '../store/stash';
@@ -14,11 +15,9 @@ export const agreesToLeaveOut = ({ ready, unclear }) =>
   });
 
 /** Saves reviewed rows, and `newProject` if there is one, as one step that can be undone. */
-export function saveImport({ importer, rows, projectId, newProject, onUndo }) {
+export function saveImport({ rows, projectId, newProject, onUndo }) {
   const now = new Date();
-  const tasks = rows.map(({ task }) =>
-    importer.toTaskRecord(task, { id: newId(), projectId, now })
-  );
+  const tasks = rows.map(({ task }) => toTaskRecord(task, { id: newId(), projectId, now }));
   const { undo } = stash.save([
     ...(newProject ? [{ kind: 'project', record: { ...newProject, id: projectId } }] : []),
     ...tasks.map((record) => ({ kind: 'task', record })),

@@ -1,3 +1,4 @@
+import { sheetFileName, writeSheet } from '../../core/sheets/writeSheet';
 import { showToast } from '../components/ui/toasts';
 import { shareFile } from '../device/share';
 import { stash } from '../store/stash';
@@ -8,7 +9,6 @@ const byAge = (one, other) => Date.parse(one.createdAt) - Date.parse(other.creat
 
 async function exportCsv(project) {
   try {
-    const { sheetFileName, writeSheet } = await import('../../core/sheets/writeSheet');
     const tasks = [...stash.tasksOf(project.id)].sort(byAge);
     const csv = writeSheet(tasks, { currency: project.currency, locale });
     const bytes = new TextEncoder().encode(csv);

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { canKeep, otherCurrencyIn, readImport, reviewRows } from '../../core/sheets/importer';
 
 const NO_ANSWERS = {};
 
@@ -9,7 +10,7 @@ function withAnswer(answers, { code, typed }, value) {
 }
 
 /** The reading of a source under the user's answers and corrections, and the ways to give them. */
-export function useImportReview({ text, importer, first }, usual, currency) {
+export function useImportReview({ text, first }, usual, currency) {
   const [answers, setAnswers] = useState(NO_ANSWERS);
   const [corrections, setCorrections] = useState({ edits: {}, keepUnclear: false });
   // An answered question stays in its place, so that the answer can be changed.
@@ -18,12 +19,12 @@ export function useImportReview({ text, importer, first }, usual, currency) {
   const options = useMemo(() => ({ ...usual, currency }), [usual, currency]);
   const isAsFirstRead = answers === NO_ANSWERS && currency === usual.currency;
   const reading = useMemo(
-    () => (isAsFirstRead ? first : importer.readImport(text, { ...options, ...answers })),
-    [isAsFirstRead, first, importer, text, options, answers]
+    () => (isAsFirstRead ? first : readImport(text, { ...options, ...answers })),
+    [isAsFirstRead, first, text, options, answers]
   );
   const review = useMemo(
-    () => importer.reviewRows(reading.rows ?? [], corrections, options),
-    [importer, reading, corrections, options]
+    () => reviewRows(reading.rows ?? [], corrections, options),
+    [reading, corrections, options]
   );
   const isOpen = ({ id }) => review.questions.some((question) => question.id === id);
   const questions = [
@@ -35,8 +36,8 @@ export function useImportReview({ text, importer, first }, usual, currency) {
     ...review,
     reading,
     questions,
-    otherCurrency: importer.otherCurrencyIn(review.unclear.length > 0 ? review.rows : []),
-    canKeepUnclear: review.unclear.some(importer.canKeep),
+    otherCurrency: otherCurrencyIn(review.unclear.length > 0 ? review.rows : []),
+    canKeepUnclear: review.unclear.some(canKeep),
     isCorrected: answers !== NO_ANSWERS || Object.keys(corrections.edits).length > 0,
     answer(question, value) {
       setAsked(questions.map((one) => (one.id === question.id ? { ...one, value } : one)));

@@ -1,6 +1,7 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { MAX_IMPORT_BYTES, refusal } from '../../core/lists/limits';
+import { readImport } from '../../core/sheets/importer';
 import { pickFile } from '../device/files';
 import { t } from '../utils/i18n';
 
@@ -19,7 +20,7 @@ async function textOfFile() {
 
 /**
  * Getting the text to import: typed, pasted or from a file. `source` is null until there is one,
- * and then `{text, fileName?, importer, first}`, where `first` is its reading under `options`.
+ * and then `{text, fileName?, first}`, where `first` is its reading under `options`.
  */
 export function useImportSource(options) {
   const [typed, setTyped] = useState('');
@@ -33,10 +34,9 @@ export function useImportSource(options) {
     try {
       const got = await getText();
       if (got) {
-        const importer = await import('../../core/sheets/importer');
-        const first = got.code ? got : importer.readImport(got.text, options);
+        const first = got.code ? got : readImport(got.text, options);
         if (first.code) setError(first.message);
-        else setSource({ ...got, importer, first });
+        else setSource({ ...got, first });
       }
     } catch {
       setError(t(`transfer.import.failed.${way}`));

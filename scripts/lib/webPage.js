@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { glob } from 'tinyglobby';
 
 const SCRIPTS = '_expo/static/js/web';
 const SCRIPT_TAG = /<script src="([^"]+)" defer><\/script>/g;
+const FIRST_SCREEN = /"(\d+)":"([^"]+\/firstScreen-[^"]+)"/;
 const STYLE_TAG = /<link rel="stylesheet" href="([^"]+)">/g;
 const STYLE_PRELOAD = /<link rel="preload" href="[^"]+" as="style">/g;
 
@@ -19,8 +19,7 @@ export async function tunePage(buildFolder) {
     await Promise.all(urls.map((url) => rm(inBuild(url))));
     return texts.join('\n');
   }
-  async function join(name, urls) {
-    const code = await takeOut(urls);
+  async function scriptTag(name, code) {
     const url = `/${SCRIPTS}/${name}-${createHash('md5').update(code).digest('hex')}.js`;
     await writeFile(inBuild(url), code);
     return `<script src="${url}" defer></script>`;
@@ -30,10 +29,12 @@ export async function tunePage(buildFolder) {
   const urlsOf = (tag) => [...page.matchAll(tag)].map(([, url]) => url);
   // Expo lists its runtime, the code that its lazy scripts share, and the entry.
   const [runtime, common, entry] = urlsOf(SCRIPT_TAG);
-  const [firstScreen] = await glob(`${SCRIPTS}/firstScreen-*.js`, { cwd: buildFolder });
+  const first = await takeOut([runtime, entry]);
+  const [, moduleId, firstScreen] = first.match(FIRST_SCREEN);
+  // What runs as part of a script goes into the browser's cache of compiled code with it.
+  const second = `${await takeOut([common, firstScreen])}\n__r(${moduleId});`;
+  const scripts = (await scriptTag('index', first)) + (await scriptTag('firstScreen', second));
   const styles = await takeOut(urlsOf(STYLE_TAG));
-  const scripts =
-    (await join('index', [runtime, entry])) + (await join('firstScreen', [common, firstScreen]));
 
   const tuned = page
     .replace(STYLE_PRELOAD, '')

@@ -5,6 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { amountForTyping } from '../../../core/money/format';
 import { projectForm } from '../../../core/planning/forms';
 import { MAX_LENGTH } from '../../../core/records/schemas';
+import { COLUMN_FIELDS, otherCurrencyIn } from '../../../core/sheets/importer';
 import { agreesToLeaveOut, saveImport } from '../../actions/imports';
 import { withRoom } from '../../actions/projects';
 import { newId } from '../../device/ids';
@@ -30,9 +31,9 @@ const keyOf = (row) => row.key;
 const kindOf = (row) => row.kind;
 
 /** The new project, filled in from what the list says about itself. */
-function useNewProjectForm({ first, fileName = '', importer }, usual) {
+function useNewProjectForm({ first, fileName = '' }, usual) {
   const [defaultValues] = useState(() => {
-    const currency = importer.otherCurrencyIn(first.rows) ?? usual.currency;
+    const currency = otherCurrencyIn(first.rows) ?? usual.currency;
     const budget = first.rows.find((row) => row.kind === 'budget')?.amount;
     const name = first.name || fileName.replace(/\.\w+$/, '');
     const character = name.slice(0, MAX_LENGTH.character);
@@ -68,7 +69,7 @@ export function ImportPreview({ source, options, project, leave, onStartAgain })
     if (!(await agreesToLeaveOut(review)) || isSaved.current) return;
     isSaved.current = true;
     const onUndo = newProject && (() => closeIfShowing(projectId));
-    saveImport({ importer: source.importer, rows: review.ready, projectId, newProject, onUndo });
+    saveImport({ rows: review.ready, projectId, newProject, onUndo });
     leave(() =>
       newProject || !navigation.canGoBack()
         ? navigation.replace('ProjectDetail', { projectId })
@@ -135,7 +136,7 @@ export function ImportPreview({ source, options, project, leave, onStartAgain })
       {showsColumns && (
         <ColumnsSheet
           review={review}
-          fields={source.importer.COLUMN_FIELDS}
+          fields={COLUMN_FIELDS}
           onClose={() => setShowsColumns(false)}
         />
       )}
