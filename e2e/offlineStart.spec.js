@@ -1,4 +1,12 @@
-import { costume, expect, goOffline, openAsGuest, test } from './support/index.js';
+import {
+  allowFailedRequests,
+  costume,
+  expect,
+  goOffline,
+  openAsGuest,
+  screenshot,
+  test,
+} from './support/index.js';
 
 test.use({ serviceWorkers: 'allow', reducedMotion: 'no-preference' });
 
@@ -28,4 +36,28 @@ test('online, the page and the API still come from the server', async ({ page, s
 
   expect(requested).toContain('/');
   expect(health.headers()['content-type']).toContain('json');
+});
+
+test.describe('on a first visit', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('Home works without the other screens, which can be fetched again', async ({ page }) => {
+    const LATER = /\/later-/;
+    allowFailedRequests(page, LATER);
+    await page.route(LATER, (route) => route.abort());
+    await openAsGuest(
+      page,
+      costume({ character: 'Nausicaä', tasks: [{ title: 'Glider', dueDate: '2099-01-01' }] })
+    );
+
+    await page.getByRole('checkbox', { name: 'Glider' }).click();
+    await expect(page.getByRole('progressbar', { name: /Nausicaä/ })).toHaveText('100%');
+    await page.getByRole('tab', { name: 'Calendar' }).click();
+    await expect(page.getByText('This screen needs a connection')).toBeVisible();
+    await screenshot(page, 'not-downloaded');
+
+    await page.unroute(LATER);
+    await page.getByRole('button', { name: 'Try again' }).click();
+    await expect(page.getByRole('heading', { name: 'Calendar' })).toBeVisible();
+  });
 });

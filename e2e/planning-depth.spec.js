@@ -1,6 +1,7 @@
 import { NOW, wardrobe } from './planning/wardrobe.js';
 import {
   controls,
+  costume,
   expect,
   goOffline,
   look,
@@ -142,4 +143,16 @@ test('starter checklists combine, and a project duplicates as a fresh plan', asy
   await expect(heading('Sea Witch (copy)')).toBeVisible();
   await expect(dial('Sea Witch (copy)')).toHaveText('0%');
   await expect(text('0 of 21 done')).toBeVisible();
+});
+
+test("Home's strip scrolls to the last of many projects", async ({ page }) => {
+  const builds = Array.from({ length: 10 }, (_, n) =>
+    costume({ character: `Build ${n}`, deadline: `209${n}-01-01` })
+  );
+  await openAsGuest(page, builds.flat());
+  await page.getByRole('button', { name: /^Build 0/ }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(600, 0);
+    await expect(page.getByRole('button', { name: /^Build 9/ })).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50] });
 });

@@ -26,6 +26,11 @@ export function allowFailedRequests(page, pattern) {
 }
 
 export async function goOffline(page) {
+  // With no service worker, the app's last script must be in first. It brings the toasts' region.
+  await page
+    .locator('body:not(:has(#root)), #root [role="status"]')
+    .first()
+    .waitFor({ state: 'attached' });
   allowFailedRequests(page, /ERR_INTERNET_DISCONNECTED/);
   await page.context().setOffline(true);
 }

@@ -1,12 +1,11 @@
-import { Image } from 'expo-image';
-import { StyleSheet } from 'react-native';
 import { usePictureUri } from '../../hooks/usePictureUri';
 import { t } from '../../utils/i18n';
 import { Icon } from '../ui/Icon';
 import { View } from '../ui/View';
+import { FillImage } from './FillImage';
 
 /** A picture by its key. Without a `label` it is decoration, and screen readers skip it. */
-export function StoredImage({ imageKey, thumb = false, label, fit = 'cover', style }) {
+export function StoredImage({ imageKey, thumb = false, label, fit, style }) {
   const wanted = usePictureUri(imageKey, { thumb });
   // A thumbnail that was seen before stands in while the full picture loads, or cannot.
   const standIn = usePictureUri(imageKey, { thumb: true, enabled: !wanted.uri });
@@ -22,16 +21,7 @@ export function StoredImage({ imageKey, thumb = false, label, fit = 'cover', sty
 
   return (
     <View {...access} className="items-center justify-center overflow-hidden" style={style}>
-      {uri && (
-        <Image
-          source={{ uri }}
-          recyclingKey={imageKey}
-          contentFit={fit}
-          cachePolicy="memory"
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {uri && <FillImage uri={uri} fit={fit} recyclingKey={imageKey} cachePolicy="memory" />}
       {missing && <Icon name="cloud-off" tone="control" />}
     </View>
   );

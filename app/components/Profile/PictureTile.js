@@ -1,7 +1,6 @@
-import { Image } from 'expo-image';
-import { StyleSheet } from 'react-native';
 import { usePictureUri } from '../../hooks/usePictureUri';
 import { serverUrl } from '../../store/api';
+import { FillImage } from '../Picture/FillImage';
 import { Gradient } from '../ui/Gradient';
 import { Text } from '../ui/Text';
 import { View } from '../ui/View';
@@ -21,14 +20,7 @@ export function PictureTile({ path, imageKey, monogram, letterSize, style }) {
           {monogram.letter}
         </Text>
       </Gradient>
-      {Boolean(uri) && (
-        <Image
-          source={{ uri }}
-          recyclingKey={uri}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {Boolean(uri) && <FillImage uri={uri} recyclingKey={uri} />}
     </View>
   );
 }
