@@ -3,6 +3,7 @@ import {
   costume,
   expect,
   expectAccessible,
+  fullyLoaded,
   openAsGuest,
   screenshot,
   test,
@@ -40,7 +41,7 @@ test('acceptance 6: a task due tomorrow notifies at 09:00, and the notification 
     dueOn('Style the wig', '2027-02-12', { reminderMinutesBefore: 24 * 60 }),
   ];
   await openAsGuest(page, costume({ character: 'Moon Archer', tasks }));
-  await page.getByRole('checkbox', { name: 'Hem the cape' }).waitFor();
+  await fullyLoaded(page);
   await page.clock.runFor(3000);
 
   await page.clock.pauseAt(new Date('2027-02-10T08:59:59-08:00'));

@@ -25,12 +25,15 @@ export function allowFailedRequests(page, pattern) {
   allowances.get(page.context()).push(pattern);
 }
 
-export async function goOffline(page) {
-  // With no service worker, the app's last script must be in first. It brings the toasts' region.
-  await page
+/** Waits for the app's last script, which brings background work and the toasts' region. */
+export const fullyLoaded = (page) =>
+  page
     .locator('body:not(:has(#root)), #root [role="status"]')
     .first()
     .waitFor({ state: 'attached' });
+
+export async function goOffline(page) {
+  await fullyLoaded(page);
   allowFailedRequests(page, /ERR_INTERNET_DISCONNECTED/);
   await page.context().setOffline(true);
 }
