@@ -1,14 +1,31 @@
 import { openDB } from 'idb';
+import { gatherPages, pageOf, rowsIn, shelfOf } from './shelfPages.web';
 
 const RECORDS = 'stash';
 const VALUES = 'keyValue';
 
+async function entriesOf(store) {
+  const [names, values] = await Promise.all([store.getAllKeys(), store.getAll()]);
+  return names.map((name, index) => [name, values[index]]);
+}
+
+// Version 1 has a value for each key.
+async function upgrade(db, from, to, upgrading) {
+  if (from === 0) [RECORDS, VALUES].forEach((name) => db.createObjectStore(name));
+  const store = upgrading.objectStore(RECORDS);
+  const pages = gatherPages(await entriesOf(store));
+  store.clear();
+  for (const [name, rows] of pages) store.put(rows, name);
+}
+
 let connection;
 function database() {
-  connection ??= openDB('cosplay-planner', 1, {
-    upgrade(db) {
-      db.createObjectStore(RECORDS);
-      db.createObjectStore(VALUES);
+  connection ??= openDB('cosplay-planner', 2, {
+    upgrade,
+    // A newer release in another tab cannot open the database while this tab holds it.
+    blocking(from, to, { target }) {
+      target.close();
+      connection = undefined;
     },
     terminated: () => (connection = undefined),
   }).catch((error) => {
@@ -20,15 +37,11 @@ function database() {
 
 const otherTabs = new BroadcastChannel('cosplay-planner-stash');
 
-// IndexedDB charges for each value that it reads, whatever its size. So a shelf's `[key, text]`
-// rows are spread over a few hundred pages, by the random end of their ids.
-const pageOf = (shelf, key) => `${shelf}/${key.slice(-2)}`;
-
 /** The pages that hold `keys`, by name, each as a Map. */
 async function readPages(store, shelf, keys) {
   const names = [...new Set(keys.map((key) => pageOf(shelf, key)))];
   const pages = await Promise.all(names.map((name) => store.get(name)));
-  return new Map(names.map((name, index) => [name, new Map(pages[index]?.rows)]));
+  return new Map(names.map((name, index) => [name, new Map(rowsIn(name, pages[index]))]));
 }
 
 // Everything that was stored when the tab opened. It stands until any tab writes.
@@ -38,12 +51,10 @@ otherTabs.addEventListener('message', forgetEarly);
 
 async function readEverything() {
   const reading = (await database()).transaction([RECORDS, VALUES]);
-  const [pages, keys, texts] = await Promise.all([
-    reading.objectStore(RECORDS).getAll(),
-    reading.objectStore(VALUES).getAllKeys(),
-    reading.objectStore(VALUES).getAll(),
-  ]);
-  return { pages, values: new Map(keys.map((key, index) => [key, texts[index]])) };
+  const [pages, values] = await Promise.all(
+    [RECORDS, VALUES].map((name) => entriesOf(reading.objectStore(name)))
+  );
+  return { pages, values: new Map(values) };
 }
 
 /** Starts reading for code that has not arrived yet, which finds any failure for itself. */
@@ -58,8 +69,8 @@ export const storage = {
       const pages = await readPages((await database()).transaction(RECORDS).store, shelf, keys);
       return keys.map((key) => [key, pages.get(pageOf(shelf, key)).get(key)]);
     }
-    const pages = (await early)?.pages ?? (await (await database()).getAll(RECORDS));
-    return pages.flatMap((page) => (page.shelf === shelf ? page.rows : []));
+    const { pages } = (await early) ?? (await readEverything());
+    return pages.flatMap(([name, page]) => (shelfOf(name) === shelf ? rowsIn(name, page) : []));
   },
 
   /** Writes nothing if another tab changed one of the keys first, and returns what it stored. */
@@ -77,7 +88,7 @@ export const storage = {
         else page.set(key, text);
       }
       const put = ([name, page]) =>
-        page.size > 0 ? store.put({ shelf, rows: [...page] }, name) : store.delete(name);
+        page.size > 0 ? store.put([...page], name) : store.delete(name);
       if (clashes.length === 0) await Promise.all([...pages].map(put));
       return clashes;
     }
@@ -88,7 +99,7 @@ export const storage = {
 
   async shelves() {
     const keys = await (await database()).getAllKeys(RECORDS);
-    return [...new Set(keys.map((key) => key.split('/', 1)[0]))];
+    return [...new Set(keys.map(shelfOf))];
   },
 
   watch(shelf, onWritten) {

@@ -1,13 +1,16 @@
 import { expect } from '@playwright/test';
 import { createStash } from '../../app/data/stash/createStash.js';
 import { createMemoryStorage } from '../../app/data/testing/memoryStorage.js';
+import { gatherPages } from '../../app/device/shelfPages.web.js';
 import { printedCode } from './printedCode.js';
 
+export const GUEST_SESSION = { status: 'guest', user: null, expired: false };
+
 /** Fills the browser's storage as an earlier visit would have left it. Mirrors storage.web.js. */
-async function leaveInStorage(page, contents) {
+export async function leaveInStorage(page, contents) {
   await page.goto('/health');
-  await page.evaluate(async ({ session, token, records = [] }) => {
-    const request = indexedDB.open('cosplay-planner', 1);
+  await page.evaluate(async ({ session, token, stash = [], version = 2 }) => {
+    const request = indexedDB.open('cosplay-planner', version);
     const stores = ['stash', 'keyValue'];
     request.onupgradeneeded = () =>
       stores.forEach((name) => request.result.createObjectStore(name));
@@ -15,27 +18,26 @@ async function leaveInStorage(page, contents) {
 
     const writing = request.result.transaction(stores, 'readwrite');
     writing.objectStore('keyValue').put(JSON.stringify(session), 'session');
-    for (const [name, rows] of Map.groupBy(records, ([key]) => `guest/${key.slice(-2)}`)) {
-      writing.objectStore('stash').put({ shelf: 'guest', rows }, name);
-    }
+    for (const [name, value] of stash) writing.objectStore('stash').put(value, name);
     await new Promise((oncomplete, onabort) => Object.assign(writing, { oncomplete, onabort }));
     request.result.close();
     if (token) localStorage.setItem('session-token', token);
   }, contents);
 }
 
-async function storedFormOf(edits) {
+/** The `[shelf/key, text]` values that a guest's edits are stored as. */
+export async function storedFormOf(edits) {
   const storage = createMemoryStorage();
   const stash = createStash({ storage });
   await stash.open();
   await stash.save(edits).written;
-  return storage.read('guest');
+  return (await storage.read('guest')).map(([key, text]) => [`guest/${key}`, text]);
 }
 
 /** Opens the app as a guest whose device already holds `edits`. */
 export async function openAsGuest(page, edits = [], path = '/') {
-  const session = { status: 'guest', user: null, expired: false };
-  await leaveInStorage(page, { session, records: await storedFormOf(edits) });
+  const stash = [...gatherPages(await storedFormOf(edits))];
+  await leaveInStorage(page, { session: GUEST_SESSION, stash });
   await page.goto(path);
 }
 
