@@ -52,6 +52,8 @@ test.describe('on a first visit', () => {
 
     await page.getByRole('checkbox', { name: 'Glider' }).click();
     await expect(page.getByRole('progressbar', { name: /Nausicaä/ })).toHaveText('100%');
+    await page.getByRole('button', { name: 'New project' }).click();
+    await page.getByRole('button', { name: 'Back' }).click();
     await page.getByRole('tab', { name: 'Calendar' }).click();
     await expect(page.getByText('This screen needs a connection')).toBeVisible();
     await screenshot(page, 'not-downloaded');
