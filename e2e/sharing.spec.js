@@ -229,3 +229,17 @@ test('a guest has a profile, and is asked for an account to get a code', async (
   await expect(page.getByText('Get your own QR code')).toBeVisible();
   await screenshot(page, 'my-code-guest');
 });
+
+test('a picture that cannot be fetched leaves the initial uncovered', async ({ page, server }) => {
+  const { user, path } = await signUpWithProfile(server);
+  const pictures = new RegExp(`/u/${user.shareSlug}/`);
+  allowFailedRequests(page, pictures);
+  await page.route(pictures, (route) =>
+    route.request().resourceType() === 'image' ? route.abort() : route.continue()
+  );
+  await openAsGuest(page, [], `/app${path}`);
+
+  const avatar = page.locator(`img[src*="${user.shareSlug}"]`);
+  await expect(avatar).toBeAttached();
+  await expect(avatar).toBeHidden();
+});
