@@ -145,14 +145,46 @@ test('starter checklists combine, and a project duplicates as a fresh plan', asy
   await expect(text('0 of 21 done')).toBeVisible();
 });
 
+const manyBuilds = (length) =>
+  Array.from({ length }, (_, n) =>
+    costume({ character: `Build ${n}`, deadline: `${2060 + n}-01-01` })
+  ).flat();
+
 test("Home's strip scrolls to the last of many projects", async ({ page }) => {
-  const builds = Array.from({ length: 10 }, (_, n) =>
-    costume({ character: `Build ${n}`, deadline: `209${n}-01-01` })
-  );
-  await openAsGuest(page, builds.flat());
+  await openAsGuest(page, manyBuilds(10));
   await page.getByRole('button', { name: /^Build 0/ }).hover();
   await expect(async () => {
     await page.mouse.wheel(600, 0);
     await expect(page.getByRole('button', { name: /^Build 9/ })).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [50] });
+});
+
+test("in a wide window, the keyboard reaches every project in Home's strip", async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openAsGuest(page, manyBuilds(8));
+  await page.getByRole('button', { name: /^Build 0/ }).focus();
+  for (let n = 1; n < 8; n += 1) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator(':focus')).toContainText(`Build ${n}`);
+  }
+});
+
+test('a list keeps its place behind another tab and behind a project', async ({ page }) => {
+  await openAsGuest(page, manyBuilds(25), '/app/projects');
+  const last = page.getByRole('button', { name: /Build 24/ });
+  await page.getByRole('button', { name: /Build 0/ }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1200);
+    await expect(last).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50] });
+
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await expect(page.getByRole('heading', { name: 'Calendar' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Projects' }).click();
+  await expect(last).toBeInViewport();
+
+  await last.click();
+  await expect(page.getByRole('heading', { name: 'Build 24' })).toBeVisible();
+  await page.goBack();
+  await expect(last).toBeInViewport();
 });

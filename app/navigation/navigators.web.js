@@ -9,10 +9,13 @@ import {
 import { useState } from 'react';
 import { View } from '../components/ui/View';
 
+// Not `display: none`, under which a list measures its rows as empty and loses its place.
+const PUT_AWAY = 'invisible [content-visibility:hidden]';
+
 const isSheet = ({ options }) => Boolean(options.presentation);
 
 function Scene({ descriptor, isShown, isFocused }) {
-  const look = `${isShown ? '' : 'hidden'} ${isSheet(descriptor) ? '' : 'bg-page'}`;
+  const look = `${isShown ? '' : PUT_AWAY} ${isSheet(descriptor) ? '' : 'bg-page'}`;
   return (
     <View aria-hidden={!isFocused} className={`absolute inset-0 ${look}`}>
       {descriptor.render()}
