@@ -12,7 +12,7 @@ config.resolver.blockList.push(new RegExp(`^${escaped}([\\\\/]|$)`));
 config.resolver.assetExts.push('wasm', 'woff2');
 
 // zod re-exports its messages in every language and its converters to and from JSON, 350 kB that
-// Metro cannot tell are unused.
+// Metro cannot tell are unused. Without them, a schema's getters such as `.maxLength` throw.
 const UNUSED_IN_ZOD = /\/(locales\/index|from-json-schema|json-schema-\w+|(de)?serialize)\.js$/;
 
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -4,6 +4,7 @@ import {
   expect,
   expectAccessible,
   openAs,
+  reload,
   screenshot,
   seedAccount,
   test,
@@ -40,7 +41,7 @@ test('acceptance 12: a first finished task cheers "First Stitch" once, and unloc
   await tablet.clock.runFor(1000);
   expect(await cheerOn(tablet).count()).toBe(0);
 
-  await page.reload();
+  await reload(page);
   await page.getByRole('checkbox', { name: 'Style the wig' }).click();
   await page.clock.runFor(1000);
   expect(await cheerOn(page).count()).toBe(0);

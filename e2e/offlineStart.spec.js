@@ -4,6 +4,7 @@ import {
   expect,
   goOffline,
   openAsGuest,
+  reload,
   screenshot,
   test,
 } from './support/index.js';
@@ -30,7 +31,7 @@ test('online, the page and the API still come from the server', async ({ page, s
   const requested = [];
   server.app.server.on('request', ({ url }) => requested.push(url));
 
-  await page.reload();
+  await reload(page);
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   const health = await page.goto('/health');
 

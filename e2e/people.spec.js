@@ -11,6 +11,7 @@ import {
   goOnline,
   look,
   openAs,
+  reload,
   screenshot,
   seedAccount,
   shown,
@@ -108,7 +109,7 @@ test('a scan with no signal is kept, and its request is sent after a restart', a
   await screenshot(a, 'scan-offline');
 
   await button(a, 'Met 1').click();
-  await a.reload();
+  await reload(a);
   await expect(shown(a, 'Request waits for signal')).toBeVisible();
   await expect(shown(a, 'Silver armour, by the stairs')).toBeVisible();
   await look(a, 'met-offline');

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { palettes } from '../core/theme/palette.js';
 import { NOW, wardrobe } from './planning/wardrobe.js';
-import { controls, costume, expect, look, openAsGuest, test } from './support/index.js';
+import { controls, costume, expect, look, openAsGuest, reload, test } from './support/index.js';
 
 const rgb = (hex) =>
   `rgb(${hex
@@ -50,7 +50,7 @@ test('acceptance 1: a new guest creates a project, and finds it after a restart'
   await expect(dial('Moon Archer')).toHaveText('50%');
   await expect(tick('Contacts')).toBeHidden();
 
-  await page.reload();
+  await reload(page);
   await expect(tick('Sew the cape')).not.toBeChecked();
   await expect(card('$19.15 of $1,299')).toBeVisible();
   await card('Done · 1').click();
@@ -263,7 +263,7 @@ test('a cover and task images are still on the device after a restart', async ({
   await button('Save').click();
   await expect(button('Undo')).toBeVisible();
 
-  await page.reload();
+  await reload(page);
   await expect(page.locator('img').filter({ visible: true })).toHaveJSProperty('naturalWidth', 60);
   await card('Wig').click();
   await expect(page.getByRole('dialog').locator('img')).toHaveCount(6);

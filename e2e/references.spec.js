@@ -9,6 +9,7 @@ import {
   goOffline,
   openAs,
   openAsGuest,
+  reload,
   screenshot,
   test,
 } from './support/index.js';
@@ -84,7 +85,7 @@ test('a guest adds, views, recategorises and deletes references', async ({ page 
   await expect(page.getByText('Nothing under Makeup')).toBeVisible();
   await addFromLibrary(page, await Promise.all(['plum', 'tan', 'skyblue', 'salmon'].map(swatch)));
   await expect(tiles(page)).toHaveCount(4);
-  await page.reload();
+  await reload(page);
   await expect(tiles(page).locator('img')).toHaveCount(5);
   await expectAccessible(page);
   await screenshot(page, 'references');
@@ -129,7 +130,7 @@ test('a reference reaches a second device, stays there offline, and leaves at si
 
   await tablet.waitForFunction(() => navigator.serviceWorker.controller);
   await goOffline(tablet);
-  await tablet.reload();
+  await reload(tablet);
   await tiles(tablet).click();
   await expect(
     tablet.getByRole('img', { name: 'References, photo 1' }).locator('img')

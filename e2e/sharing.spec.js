@@ -13,6 +13,7 @@ import {
   goOnline,
   openAs,
   openAsGuest,
+  reload,
   screenshot,
   test,
 } from './support/index.js';
@@ -131,7 +132,7 @@ test.describe('on a sharp screen', () => {
     await openAs(page, account);
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     await goOffline(page);
-    await page.reload();
+    await reload(page);
     await button(page, 'My QR code').click();
     await expect(page.getByText('works only locally')).toBeVisible();
     await expectAccessible(page);
@@ -208,7 +209,7 @@ test('a link is reset, turned off and made again', async ({ page, server, newDev
   await expectCode(await page.screenshot(), await currentLink());
 
   allowFailedRequests(visitor, /404.*\/u\//);
-  await visitor.reload();
+  await reload(visitor);
   await expect(visitor.getByRole('heading')).toHaveText('No profile here');
   await screenshot(visitor, 'page-gone');
 

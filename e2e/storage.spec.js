@@ -1,5 +1,13 @@
 import { gatherPages } from '../app/device/shelfPages.web.js';
-import { costume, expect, test } from './support/index.js';
+import {
+  asksBeforeClosing,
+  costume,
+  expect,
+  fullyLoaded,
+  openAsGuest,
+  reload,
+  test,
+} from './support/index.js';
 import { GUEST_SESSION, leaveInStorage, storedFormOf } from './support/session.js';
 
 const tasks = [{ title: 'Glider', dueDate: '2099-01-01' }];
@@ -10,7 +18,7 @@ test('a version 1 database opens whole, and takes edits', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('checkbox', { name: 'Glider' }).click();
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
-  await page.reload();
+  await reload(page);
   await expect(page.getByRole('progressbar', { name: /Nausicaä/ })).toHaveText('100%');
 });
 
@@ -29,4 +37,23 @@ test('pages that cannot be read are set aside once, and the rest opens', async (
     await page.goto('/app/not-saved');
     await expect(page.getByRole('button', { name: /^Copy/ })).toHaveCount(2);
   }
+});
+
+test('the browser asks before closing until an edit is stored', async ({ page }) => {
+  await openAsGuest(page, costume({ character: 'Nausicaä', tasks }));
+  await fullyLoaded(page);
+  // A transaction that keeps reading holds up every write behind it.
+  await page.evaluate(async () => {
+    const request = indexedDB.open('cosplay-planner');
+    await new Promise((onsuccess) => Object.assign(request, { onsuccess }));
+    const store = request.result.transaction('stash', 'readwrite').objectStore('stash');
+    const hold = () => globalThis.isReleased || (store.count().onsuccess = hold);
+    hold();
+  });
+  await page.getByRole('checkbox', { name: 'Glider' }).click();
+  expect(await asksBeforeClosing(page)).toBe(true);
+
+  await page.evaluate(() => (globalThis.isReleased = true));
+  await reload(page);
+  await expect(page.getByRole('progressbar', { name: /Nausicaä/ })).toHaveText('100%');
 });

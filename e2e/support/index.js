@@ -5,4 +5,5 @@ export { test } from './fixtures.js';
 export { expectAccessible, look, screenshot } from './looks.js';
 export { allowFailedRequests, fullyLoaded, goOffline, goOnline } from './problems.js';
 export { costume, seedAccount } from './records.js';
+export { asksBeforeClosing, reload } from './reload.js';
 export { openAs, openAsGuest, signInByEmail } from './session.js';
