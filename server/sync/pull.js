@@ -69,10 +69,8 @@ const readOwn = spanReader(ownChanges);
 const readShared = spanReader(sharedChanges);
 const readNotices = spanReader(noticesFor);
 
-/** Where the next full pages of own records will end, unless those records change first. */
-async function pageEndsAfter(db, userId, after, upTo, pages = PAGES_AHEAD) {
-  if (pages === 0 || upTo - after <= CHANGES_PER_PAGE) return [];
-  const end = await db
+const selectPageEnd = builtOnce((db, userId, after, upTo) =>
+  db
     .selectFrom('record')
     .select('seq')
     .where('ownerId', '=', userId)
@@ -81,7 +79,12 @@ async function pageEndsAfter(db, userId, after, upTo, pages = PAGES_AHEAD) {
     .orderBy('seq')
     .limit(1)
     .offset(CHANGES_PER_PAGE - 1)
-    .executeTakeFirst();
+);
+
+/** Where the next full pages of own records will end, unless those records change first. */
+async function pageEndsAfter(db, userId, after, upTo, pages = PAGES_AHEAD) {
+  if (pages === 0 || upTo - after <= CHANGES_PER_PAGE) return [];
+  const [end] = await selectPageEnd(db, userId, after, upTo);
   return end ? [end.seq, ...(await pageEndsAfter(db, userId, end.seq, upTo, pages - 1))] : [];
 }
 

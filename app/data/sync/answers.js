@@ -19,16 +19,13 @@ const resultSchema = z.object({
 });
 const resultsSchema = z.object({ results: z.array(resultSchema) });
 
-/** Changes stay text. Each meets its schema by itself, so that one cannot hold up its page. */
+/** Changes stay text. Each is checked by itself, so that one cannot hold up its page. */
 export function readPage(answer) {
   const changes = answer.split('\n');
   return { ...pageSchema.parse(JSON.parse(changes.pop())), changes };
 }
 
 export const readResults = (answer) => resultsSchema.parse(answer).results;
-
-/** Compiles the check that a first sync needs, for a device that is waiting for its first page. */
-export const prepareToRead = () => quickSchemaOf('task');
 
 /** A version from the server, or null when this app cannot read it. */
 export function readVersion(kind, { record, deleted = false }) {

@@ -94,3 +94,15 @@ test('a record that another tab finds damaged comes back to the tab that sent it
   await syncAll(tab);
   assert.equal(tab.stash.get('task', id).title, 'Sent from here');
 });
+
+test('a change that no longer matches its seal must pass its schema', async () => {
+  const { device } = await newDeviceFor(2);
+  device.link = async (send) =>
+    (await send()).replace('"cost":"0"', '"cost":"free"').replace('"cost":"0",', '');
+  await syncAll(device);
+  await device.restart();
+  assert.deepEqual(
+    [device.stash.list('task').map(({ cost }) => cost), device.stash.notes()[0].reason],
+    [['0'], 'damaged']
+  );
+});

@@ -1,5 +1,5 @@
 import { KINDS } from '../../../core/records/kinds.js';
-import { FORMAT_VERSION } from '../../../core/records/seal.js';
+import { FORMAT_VERSION, isIntact } from '../../../core/records/seal.js';
 import { beats, sameVersion } from '../../../core/sync/versions.js';
 import { keyOf } from '../stash/format.js';
 import { queueUploads } from '../stash/images.js';
@@ -37,10 +37,13 @@ export function applyChange(shelf, text) {
   if (!KINDS.includes(kind)) return;
   if (change.gone) return letGo(shelf, kind, record.id);
   // A task that went with its project is kept whole: it is hidden for as long as the project is.
-  const pulled = readVersion(kind, change.withProject ? { record } : change);
-  // The server seals a change as the stash would, so its text is stored as it came.
-  const isStorable = change.v === FORMAT_VERSION && !change.withProject;
-  if (pulled) return takeVersion(shelf, kind, pulled, isStorable ? text : undefined);
+  const deleted = Boolean(change.deleted) && !change.withProject;
+  // The server seals a change as the stash would, so its text can be stored as it came.
+  if (change.v === FORMAT_VERSION && isIntact(text, change.checksum)) {
+    return takeVersion(shelf, kind, { record, deleted }, change.withProject ? undefined : text);
+  }
+  const pulled = readVersion(kind, { record, deleted });
+  if (pulled) return takeVersion(shelf, kind, pulled);
   addNote(shelf, { id: `unread/${record?.id}`, reason: 'damaged', text });
 }
 

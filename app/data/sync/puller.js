@@ -1,4 +1,4 @@
-import { prepareToRead, readPage } from './answers.js';
+import { readPage } from './answers.js';
 import { applyChange, applyNotice, offerEverything } from './pulled.js';
 
 const TIMEOUT_MS = 30_000;
@@ -70,7 +70,6 @@ export function createPuller({ shelf, ownerId, http, sender, onNotice }) {
   /** Pulls until nothing is left, first waiting up to `wait` seconds for something new. */
   async function pull(wait, signal) {
     let travelling = [request(cursor, wait, signal)];
-    if (!cursor) letRequestsLeave().then(prepareToRead);
     while (travelling.length > 0) {
       const asked = travelling.shift();
       const page = await asked.answer;
