@@ -58,7 +58,8 @@ export async function openBatch(trx, { actorId, deviceId, senderId, now, log }, 
     load((query) => query.where('ownerId', 'in', ownerIds).where('kind', '=', kind));
 
   const edited = await loadKeys(edits.map(({ key }) => key));
-  const room = await roomFor(trx, locks, edits.length);
+  const addsRecords = edits.some(({ key }) => !stored.has(key));
+  const room = addsRecords ? await roomFor(trx, locks, edits.length) : new Map();
   const tasks = [...edits, ...edited].filter(({ kind }) => kind === 'task');
   const projectIds = new Set(tasks.map(({ record }) => record.projectId));
   await loadKeys([...projectIds].map((id) => recordKey('project', id)));
