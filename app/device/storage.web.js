@@ -10,12 +10,15 @@ async function entriesOf(store) {
 }
 
 // Version 1 has a value for each key.
-async function upgrade(db, from, to, upgrading) {
-  if (from === 0) [RECORDS, VALUES].forEach((name) => db.createObjectStore(name));
-  const store = upgrading.objectStore(RECORDS);
+async function moveIntoPages(store) {
   const pages = gatherPages(await entriesOf(store));
   store.clear();
   for (const [name, rows] of pages) store.put(rows, name);
+}
+
+async function upgrade(db, from, to, upgrading) {
+  if (from === 0) [RECORDS, VALUES].forEach((name) => db.createObjectStore(name));
+  if (from === 1) await moveIntoPages(upgrading.objectStore(RECORDS));
 }
 
 let connection;
