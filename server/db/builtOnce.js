@@ -1,5 +1,6 @@
 // Building a query takes longer than running a short one, so the busiest are built only once.
 import { CompiledQuery } from 'kysely';
+import { inChunks } from './inChunks.js';
 
 // Few enough that the statement is short, and so is kept once it is prepared.
 const ROWS_AT_ONCE = 50;
@@ -36,11 +37,9 @@ export function builtOnce(build) {
  */
 export function rowWriter(build) {
   const storeOf = perDatabase();
-  return async (trx, rows) => {
-    for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
-      const some = rows.slice(start, start + ROWS_AT_ONCE);
-      const sql = (storeOf(trx)[some.length] ??= build(trx, some).compile().sql);
-      await trx.executeQuery(CompiledQuery.raw(sql, [].concat(...some.map(Object.values))));
-    }
-  };
+  function write(trx, rows) {
+    const sql = (storeOf(trx)[rows.length] ??= build(trx, rows).compile().sql);
+    return trx.executeQuery(CompiledQuery.raw(sql, [].concat(...rows.map(Object.values))));
+  }
+  return (trx, rows) => inChunks(rows, (some) => write(trx, some), ROWS_AT_ONCE);
 }

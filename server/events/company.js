@@ -1,5 +1,6 @@
+import { inChunks } from '../db/inChunks.js';
 import { PERSON_COLUMNS, friendIdsOf } from '../friends/queries.js';
-import { inChunks, LIVE, recordKey, selectStored } from '../sync/records.js';
+import { LIVE, recordKey, selectStored } from '../sync/records.js';
 
 async function liveRecords(db, keys) {
   const found = [];

@@ -1,7 +1,8 @@
 import { subDays } from 'date-fns/subDays';
 import { newsAmong, textOf, turnsIn } from '../../core/feed/news.js';
 import { summarize } from '../../core/progress.js';
-import { findRecord, inChunks, listTasks } from '../sync/records.js';
+import { inChunks } from '../db/inChunks.js';
+import { findRecord, listTasks } from '../sync/records.js';
 import { post, tellFriends } from './activity.js';
 
 // An upload can come in many small batches, each of which looks like ordinary work.

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { subDays } from 'date-fns/subDays';
+import { inChunks } from '../db/inChunks.js';
 import { wakeUsers } from '../waker.js';
-import { inChunks } from './records.js';
 
 const NOTICE_DAYS = 90;
 

@@ -8,15 +8,6 @@ export const recordKey = (kind, id, ownerId) =>
 
 export { DELETED, LIVE, WITH_PROJECT };
 
-// Keeps each statement well under both databases' limits on parameters.
-const ROWS_PER_STATEMENT = 1000;
-
-export async function inChunks(rows, run) {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await run(rows.slice(start, start + ROWS_PER_STATEMENT));
-  }
-}
-
 const STORED_COLUMNS = ['key', 'ownerId', 'body', 'editorId', 'deviceId', 'wonTie', 'seq'];
 
 export const projectIdOf = (kind, record) =>

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { inChunks } from '../db/inChunks.js';
 import { pairOf } from '../friends/queries.js';
-import { inChunks } from '../sync/records.js';
 
 export const insertMany = (db, table, rows) =>
   inChunks(rows, (some) => db.insertInto(table).values(some).execute());

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { dayOf, shiftDay } from '../../../core/days.js';
 import { planFor } from '../../../core/events/plans.js';
-import { inChunks } from '../../sync/records.js';
+import { inChunks } from '../../db/inChunks.js';
 import { changed } from '../../testing/edits.js';
 import { insertEvents, rowFor } from '../events.js';
 
