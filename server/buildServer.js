@@ -1,9 +1,10 @@
-import { constants } from 'node:zlib';
+import { constants, createGunzip } from 'node:zlib';
 import compress from '@fastify/compress';
 import Emittery from 'emittery';
 import Fastify from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
 import { serializerCompiler } from 'fastify-type-provider-zod';
+import { checkpointBetweenRequests } from './db/checkpoint.js';
 import { migrate } from './db/migrate.js';
 import { openDatabase } from './db/openDatabase.js';
 import { validatorCompiler } from './http/checkInput.js';
@@ -26,12 +27,14 @@ const FAST_COMPRESSION = {
   syncThreshold: 64 * 1024,
   brotliOptions: { chunkSize: CHUNK, params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
   zlibOptions: { chunkSize: CHUNK, level: 3 },
+  zlib: { createGunzip: () => createGunzip({ chunkSize: CHUNK }) },
 };
 
 async function connectStorage(app) {
   const db = await openDatabase(app.config);
   app.decorate('db', db).addHook('onClose', () => db.destroy());
   await migrate(db, app.config);
+  checkpointBetweenRequests(app);
   const waker = await openWaker(app.config, app.log);
   app.decorate('waker', waker).addHook('preClose', () => waker.close());
 }

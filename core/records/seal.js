@@ -18,8 +18,8 @@ export function seal(value, crc) {
   return `{"checksum":${checksumOf(fields, crc)},${fields}`;
 }
 
-export const isIntact = (text, checksum) =>
-  checksum === checksumOf(text.slice(text.indexOf(',') + 1));
+export const isIntact = (text, checksum, crc) =>
+  checksum === checksumOf(text.slice(text.indexOf(',') + 1), crc);
 
 /** Sealed texts, one on each line, as plain JSON. */
 export const withoutSeals = (lines) => lines.replace(SEALS, '{');

@@ -3,7 +3,7 @@ import { CompiledQuery } from 'kysely';
 import { inChunks } from './inChunks.js';
 
 // Few enough that the statement is short, and so is kept once it is prepared.
-const ROWS_AT_ONCE = 50;
+const VALUES_AT_ONCE = 600;
 
 /** Gives the store of built queries for a database, or for any transaction on it. */
 function perDatabase() {
@@ -32,14 +32,20 @@ export function builtOnce(build) {
 }
 
 /**
- * Returns `(trx, rows)`, which runs `build(trx, rows)` over any number of rows. The rows must hold
- * the same columns in the same order, none undefined, and be the query's only parameters.
+ * Returns `(trx, rows, shared)`, which runs `build(trx, rows, shared)` over any number of rows. The
+ * query's parameters must be the values of each row and then those of `shared`, in that order,
+ * under the same names on every call, and none undefined.
  */
 export function rowWriter(build) {
   const storeOf = perDatabase();
-  function write(trx, rows) {
-    const sql = (storeOf(trx)[rows.length] ??= build(trx, rows).compile().sql);
-    return trx.executeQuery(CompiledQuery.raw(sql, [].concat(...rows.map(Object.values))));
+  function write(trx, rows, shared) {
+    const sql = (storeOf(trx)[rows.length] ??= build(trx, rows, shared).compile().sql);
+    const values = [].concat(...rows.map(Object.values), Object.values(shared));
+    return trx.executeQuery(CompiledQuery.raw(sql, values));
   }
-  return (trx, rows) => inChunks(rows, (some) => write(trx, some), ROWS_AT_ONCE);
+  return async (trx, rows, shared = {}) => {
+    if (rows.length === 0) return;
+    const size = Math.floor(VALUES_AT_ONCE / Object.keys(rows[0]).length);
+    await inChunks(rows, (some) => write(trx, some, shared), size);
+  };
 }

@@ -8,8 +8,11 @@ export const SQLITE_FILE = 'planner.sqlite';
 
 // Inside the 20 seconds that the app waits, so that it hears the cause.
 const QUERY_TIMEOUT_MS = 15_000;
-// One large push fills the default log of 1,000 pages, and would wait while it is copied back.
-const LOG_PAGES = 4000;
+// A commit writes whole pages, and a task with its columns just fits one of these. A database keeps
+// the size that it was made with.
+const PAGE_BYTES = 1024;
+// Only a burst of writes gets this far between two runs of checkpoint.js.
+const LOG_PAGES = 16_000;
 const STATEMENTS_KEPT = 500;
 const LONGEST_STATEMENT_KEPT = 3000;
 
@@ -51,6 +54,7 @@ async function sqliteDialect({ databaseUrl, dataDir }) {
   const { default: SQLite } = await import('better-sqlite3');
   if (!databaseUrl) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const database = new SQLite(databaseUrl ?? path.join(dataDir, SQLITE_FILE));
+  database.pragma(`page_size = ${PAGE_BYTES}`);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma(`wal_autocheckpoint = ${LOG_PAGES}`);

@@ -1,14 +1,8 @@
-import { inChunks } from '../db/inChunks.js';
 import { PERSON_COLUMNS, friendIdsOf } from '../friends/queries.js';
-import { LIVE, recordKey, selectStored } from '../sync/records.js';
+import { findStored, LIVE, recordKey } from '../sync/records.js';
 
-async function liveRecords(db, keys) {
-  const found = [];
-  await inChunks(keys, async (some) => {
-    found.push(...(await selectStored(db, (query) => query.where('key', 'in', some))));
-  });
-  return found.filter(({ state }) => state === LIVE);
-}
+const liveRecords = async (db, keys) =>
+  (await findStored(db, keys)).filter(({ state }) => state === LIVE);
 
 /** The plans of those of these people who are going, by user id. */
 export async function plansOfGoing(db, eventId, userIds) {

@@ -13,30 +13,39 @@ const say = defineMessages('inputLimits', {
 
 const refuse = (reason) => new Refusal(400, 'invalid', say(reason));
 
-/** Looks before parsing, since a few megabytes of brackets parse into hundreds of megabytes. */
+/** Where the text that opens at `start` ends. PostgreSQL cannot store a NUL in it. */
+function endOfText(json, start) {
+  let at = start + 1;
+  for (; at < json.length && json[at] !== '"'; at++) {
+    if (json[at] === '\\' && json.startsWith('u0000', ++at)) throw refuse('nul');
+  }
+  return at;
+}
+
+/**
+ * Looks before parsing, since a few megabytes of brackets parse into hundreds of megabytes, and zod
+ * would report on every item of a list that is too long.
+ */
 function checkOutline(json) {
-  let depth = 0;
+  const openLists = [];
+  let items = 0;
   let values = 0;
-  let inText = false;
   for (let at = 0; at < json.length; at++) {
     const character = json[at];
-    if (character === '"') inText = !inText;
-    else if (inText) at += Number(character === '\\');
-    else if (character === ']' || character === '}') depth -= 1;
+    if (character === '"') at = endOfText(json, at);
+    else if (character === ']' || character === '}') items = openLists.pop() ?? 0;
     else if (character === '[' || character === '{' || character === ',') {
-      if (character !== ',' && ++depth > MAX_DEPTH) throw refuse('tooDeep');
-      if (++values > MAX_VALUES) throw refuse('tooMany');
+      if (character !== ',') {
+        if (openLists.push(items) > MAX_DEPTH) throw refuse('tooDeep');
+        items = 0;
+      }
+      if (++items > MAX_LIST_LENGTH || ++values > MAX_VALUES) throw refuse('tooMany');
     }
   }
 }
 
-/** PostgreSQL cannot store a NUL, and zod would report on every item of a list that is too long. */
-function checkValues(value) {
-  if (typeof value === 'string' && value.includes('\0')) throw refuse('nul');
-  if (!value || typeof value !== 'object' || Buffer.isBuffer(value)) return;
-  const inner = Object.values(value);
-  if (inner.length > MAX_LIST_LENGTH) throw refuse('tooMany');
-  inner.forEach(checkValues);
+async function checkAddress({ query, params }) {
+  if ([Object.values(query), Object.values(params)].join().includes('\0')) throw refuse('nul');
 }
 
 /** The limits that hold for every route's input, ahead of its own schema. */
@@ -52,7 +61,5 @@ export function limitInput(app) {
     }
     return parseJson(request, json, done);
   });
-  app.addHook('preValidation', async ({ body, query, params }) =>
-    checkValues([body, query, params])
-  );
+  app.addHook('preValidation', checkAddress);
 }

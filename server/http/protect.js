@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
+import helmet from 'helmet';
 import { defineMessages } from '../../core/messages.js';
 import { Refusal } from '../Refusal.js';
 import { limitInput } from './inputLimits.js';
@@ -38,7 +38,9 @@ async function forbidCaching(request, reply) {
 
 /** Security headers, rate limits, and the limits that hold for all input. */
 export async function protect(app) {
-  await app.register(helmet, helmetOptions(app.config));
+  // Fastify's plugin for helmet would work the headers out again for each request.
+  const setHeaders = helmet(helmetOptions(app.config));
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, done));
   await app.register(rateLimit, {
     max: REQUESTS_PER_MINUTE,
     timeWindow: '1 minute',

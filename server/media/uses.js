@@ -125,11 +125,16 @@ const activeUses = (trx) =>
     .select(['key', 'holderKind', 'holderId', 'scopeId'])
     .where('active', '=', 1);
 
+const hasImages = ({ kind, before, after }) =>
+  [before, after].some((record) => record && imageKeysOf(kind, record).length > 0);
+
 /** Follows synced records as they gain and lose images. Edits that touch none cost no query. */
 export function trackRecords({ trx, actorId, changes }, now) {
-  const steps = changes.flatMap(({ kind, before, after, deleted }) =>
-    stepsBetween(usesOf(kind, before, actorId), deleted ? [] : usesOf(kind, after, actorId))
-  );
+  const steps = changes
+    .filter(hasImages)
+    .flatMap(({ kind, before, after, deleted }) =>
+      stepsBetween(usesOf(kind, before, actorId), deleted ? [] : usesOf(kind, after, actorId))
+    );
   return changeUses(trx, actorId, steps, now);
 }
 

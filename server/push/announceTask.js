@@ -4,7 +4,7 @@ import { findJoinedProject } from '../collaborators/queries.js';
 import { refusal } from '../collaborators/refusals.js';
 import { selectHiddenIds } from '../friends/queries.js';
 import { sendNotice } from '../sync/notices.js';
-import { LIVE, recordKey, selectStored } from '../sync/records.js';
+import { findStored, LIVE, recordKey } from '../sync/records.js';
 
 async function isNewVersion(trx, senderId, task) {
   const version = `${task.id} ${task.updatedAt}`;
@@ -39,8 +39,7 @@ function changeFor(userId, task) {
 
 /** Tells the others on a task's project of the sender's edit. Resolves to how many were told. */
 export async function announceTask(trx, sender, { taskId, more }) {
-  const key = recordKey('task', taskId);
-  const [stored] = await selectStored(trx, (query) => query.where('key', '=', key));
+  const [stored] = await findStored(trx, [recordKey('task', taskId)]);
   const project =
     stored?.state === LIVE && (await findJoinedProject(trx, sender.id, stored.projectId));
   if (!project) throw refusal(404, 'task_not_found');

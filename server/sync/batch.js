@@ -1,21 +1,24 @@
 import { limitsFor } from '../../core/plans.js';
 import { MAX_RECORDS } from '../../core/sync/protocol.js';
-import { countRecords, LIVE, lockOwners, recordKey, selectStored } from './records.js';
+import { builtOnce } from '../db/builtOnce.js';
+import { isListed } from '../db/isListed.js';
+import { countRecords, findStored, LIVE, lockOwners, recordKey, selectStored } from './records.js';
 
-async function lockReachableOwners(trx, actorId) {
-  const shared = await trx
-    .selectFrom('projectMember')
-    .select('ownerId')
-    .where('userId', '=', actorId)
-    .execute();
-  const ownerIds = [actorId, ...shared.map(({ ownerId }) => ownerId)];
-  const locks = await lockOwners(trx, ownerIds);
-  const owners = await trx
+const selectSharers = builtOnce((trx, userId) =>
+  trx.selectFrom('projectMember').select('ownerId').where('userId', '=', userId)
+);
+const selectPlans = builtOnce((trx, ids) =>
+  trx
     .selectFrom('user')
     .select(['id', 'plan', 'planExpiresAt'])
-    .where('id', 'in', [...new Set(ownerIds)])
-    .execute();
-  return { locks, owners };
+    .where(isListed(trx, 'id', ids))
+);
+
+async function lockReachableOwners(trx, actorId) {
+  const shared = await selectSharers(trx, actorId);
+  const ownerIds = [actorId, ...shared.map(({ ownerId }) => ownerId)];
+  const locks = await lockOwners(trx, ownerIds);
+  return { locks, owners: await selectPlans(trx, JSON.stringify(ownerIds)) };
 }
 
 /** How many more records each owner can hold, or at least `wanted`. */
@@ -45,14 +48,14 @@ export async function openBatch(trx, { actorId, deviceId, senderId, now, log }, 
     if (one.kind === 'project') projects.set(one.projectId, one);
   }
 
-  async function load(narrow) {
-    const found = await selectStored(trx, narrow);
+  function holdNew(found) {
     for (const one of found) if (!stored.has(one.key)) hold(one);
     return found;
   }
+  const load = async (narrow) => holdNew(await selectStored(trx, narrow));
   async function loadKeys(keys) {
     const missing = [...new Set(keys)].filter((key) => !stored.has(key));
-    return missing.length > 0 ? load((query) => query.where('key', 'in', missing)) : [];
+    return missing.length > 0 ? holdNew(await findStored(trx, missing)) : [];
   }
   const loadKind = (ownerIds, kind) =>
     load((query) => query.where('ownerId', 'in', ownerIds).where('kind', '=', kind));

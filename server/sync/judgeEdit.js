@@ -4,7 +4,7 @@ import { beats, sameContent, sameVersion, stampAfter, stampOf } from '../../core
 import { isDone, withStatus } from '../../core/tasks.js';
 import { say } from './messages.js';
 import { accessProblem, exceedsProjectLimit, refuse, stateProblem } from './permissions.js';
-import { completeEdit } from './readEdit.js';
+import { completeRecord } from './readEdit.js';
 import { DELETED, LIVE, projectIdOf, versionOf, WITH_PROJECT } from './records.js';
 
 // The app corrects its own stamps. This stops any other client from locking a record.
@@ -52,7 +52,8 @@ export function reportReplaced(batch, stored) {
 }
 
 function replacesUnseen(batch, edit, stored) {
-  if (!stored || edit.kind === 'achievement') return false;
+  // A partial edit is joined only to the version it was made on.
+  if (!stored || edit.partial || edit.kind === 'achievement') return false;
   // A device's own stamps put its edits in order, even when it missed an answer.
   if (stored.deviceId === batch.deviceId && !edit.restamped) return false;
   // After a tie, a base with that stamp could be either version.
@@ -117,16 +118,16 @@ function judgeAllowed(batch, given, stored) {
 }
 
 // An outsider gets the same answer whatever is stored, so a guess at its stamp reveals nothing.
-function judgePartial(batch, given, stored) {
-  const whole = completeEdit(given, stored);
-  const isAllowed = whole && !accessProblem(batch, whole, stored);
-  return isAllowed ? judgeAllowed(batch, whole, stored) : refuse(SEND_WHOLE, 'send_whole');
+function judgePartial(batch, edit, stored) {
+  edit.record = completeRecord(edit, stored);
+  const isAllowed = edit.record && !accessProblem(batch, edit, stored);
+  return isAllowed ? judgeAllowed(batch, edit, stored) : refuse(SEND_WHOLE, 'send_whole');
 }
 
 /** Applies one checked edit to the batch, and returns its result for the sender. */
 export function judgeEdit(batch, given) {
   const stored = batch.get(given.key);
-  if (given.fields) return judgePartial(batch, given, stored);
+  if (given.partial) return judgePartial(batch, given, stored);
   if (given.bare && !stored) return { status: 200 };
   const edit = given.bare ? withFields(given, { ...stored.record, ...given.record }) : given;
   return accessProblem(batch, edit, stored) ?? judgeAllowed(batch, edit, stored);

@@ -1,9 +1,8 @@
 import { withChangeLog } from './changeLog.js';
-import { DELETED, lockOwners, recordKey, selectStored } from './records.js';
+import { DELETED, findStored, lockOwners, recordKey } from './records.js';
 import { saveStored } from './saveStored.js';
 
-const findProject = async (trx, id) =>
-  (await selectStored(trx, (query) => query.where('key', '=', recordKey('project', id))))[0];
+const findProject = async (trx, id) => (await findStored(trx, [recordKey('project', id)]))[0];
 
 async function setAccess(trx, { ownerId, projectId, userId }, isMember) {
   await lockOwners(trx, [ownerId]);
@@ -14,7 +13,8 @@ async function setAccess(trx, { ownerId, projectId, userId }, isMember) {
   if (wasMember === isMember) return false;
 
   const collaboratorIds = isMember ? [...others, userId] : others;
-  await saveStored(trx, [{ ...project, record: { ...project.record, collaboratorIds } }]);
+  const after = { ...project, record: { ...project.record, collaboratorIds } };
+  await saveStored(trx, [{ before: project, after }]);
   const membership = isMember
     ? trx.insertInto('projectMember').values({ userId, projectId, ownerId })
     : trx

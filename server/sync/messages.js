@@ -2,6 +2,7 @@ import { defineMessages } from '../../core/messages.js';
 
 export const say = defineMessages('sync', {
   account_deleted: 'This account has been deleted.',
+  restored: 'The server was restored from a backup. Edits go once this device has caught up.',
   unknown_kind: 'The server does not know this kind of record.',
   not_partial: 'Only an edit to a task can be partial.',
   send_whole: 'Send this edit again with its whole record.',

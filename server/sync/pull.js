@@ -21,6 +21,14 @@ async function readHead(db, userId) {
   return { epoch, own: own ?? 0, logged: logged ?? 0 };
 }
 
+const isPast = (given, head) =>
+  Boolean(given) &&
+  (given.epoch !== head.epoch || given.own > head.own || given.shared > head.logged);
+
+/** Whether the server has gone back to a backup since it gave out this cursor. */
+export const wasRestoredSince = async (db, userId, cursor) =>
+  isPast(readCursor(cursor), await readHead(db, userId));
+
 const ownChanges = (db, userId, senderId) =>
   db
     .selectFrom('record')
@@ -98,9 +106,7 @@ export async function readPage(db, userId, { since, senderId, limit }) {
   // The counters are read first: every number up to them is committed.
   const head = await readHead(db, userId);
   const given = readCursor(since);
-  const reset =
-    Boolean(given) &&
-    (given.epoch !== head.epoch || given.own > head.own || given.shared > head.logged);
+  const reset = isPast(given, head);
   const resumed = reset ? null : given;
   const from = resumed ?? { own: 0, shared: 0, notices: head.logged };
 

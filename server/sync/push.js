@@ -8,7 +8,7 @@ import { judgeEdit } from './judgeEdit.js';
 import { say } from './messages.js';
 import { carryTasksAlong } from './projectTasks.js';
 import { readEdit } from './readEdit.js';
-import { LIVE, recordKey } from './records.js';
+import { LIVE } from './records.js';
 import { saveStored } from './saveStored.js';
 
 const collaboratorsOf = (batch, stored) =>
@@ -47,24 +47,23 @@ async function writeBatch(app, trx, context, edits) {
 
   const written = batch.written();
   if (written.length === 0) return;
-  const moved = written.some(({ before, after }) => before && before.projectId !== after.projectId);
-  const latest = written.map(({ after }) => after);
-  await saveStored(trx, latest, { moved });
+  await saveStored(trx, written);
   for (const write of written) tellCollaborators(batch, write);
   const changes = written.map(toLifecycleChange);
   await app.lifecycle.emitSerial('recordsWritten', { trx, actorId: batch.actorId, changes });
 }
 
+const idOf = ({ record }) => (typeof record?.id === 'string' ? record.id.slice(0, 64) : null);
+
 /** Stores a user's edits in one transaction, and returns a result for each, in order. */
-export async function pushEdits(app, actorId, { edits: given, deviceId = randomUUID(), senderId }) {
+export async function pushEdits(app, actorId, push) {
+  const { edits: given, deviceId = randomUUID(), senderId, omitIds } = push;
   const edits = [];
   const withHeadline = await findHeadlines(app.db, given);
   const results = given.map((raw) => {
-    const result = { id: typeof raw.record?.id === 'string' ? raw.record.id.slice(0, 64) : null };
-    const edit = readEdit(withHeadline(raw));
+    const result = omitIds ? {} : { id: idOf(raw) };
+    const edit = readEdit(withHeadline(raw), actorId, result);
     if (edit.problem) return { ...result, status: 400, code: 'invalid', message: edit.problem };
-    edit.key = recordKey(edit.kind, edit.record.id, actorId);
-    edit.result = result;
     edits.push(edit);
     return result;
   });

@@ -5,7 +5,7 @@ import { checkInput } from '../http/checkInput.js';
 import { cursorSchema } from './cursor.js';
 import { lacksHeadline } from './headlines.js';
 import { say } from './messages.js';
-import { DELETED } from './records.js';
+import { DELETED, recordKey } from './records.js';
 
 const envelope = z.compile(
   z.object({
@@ -20,48 +20,56 @@ const MARKER_SCHEMAS = Object.fromEntries(
   KINDS.map((kind) => [kind, RECORD_SCHEMAS[kind].pick({ id: true, updatedAt: true })])
 );
 
-const taskMarker = z.compile(MARKER_SCHEMAS.task);
+// A field that is left out keeps its stored value, and so must not get its default.
+const ifGiven = ([name, field]) => [name, (field.removeDefault?.() ?? field).optional()];
+const someTaskFields = z.compile(
+  z
+    .object(Object.fromEntries(Object.entries(RECORD_SCHEMAS.task.shape).map(ifGiven)))
+    .extend(MARKER_SCHEMAS.task.shape)
+);
 
-// Its other fields are checked once they are joined to the stored task.
-function readPartial({ kind, record: fields }, { deleted, baseUpdatedAt }) {
-  if (kind !== 'task' || deleted) return { problem: say('not_partial') };
-  const { value: record, problem } = checkInput(taskMarker, fields, 'record');
-  return problem ? { problem: problem.named } : { kind, record, fields, baseUpdatedAt };
-}
-
-/** A partial edit made whole, or null unless `stored` is certainly the version it was made on. */
-export function completeEdit({ key, kind, fields, baseUpdatedAt }, stored) {
-  // After a tie, a base with that stamp could be either version.
-  if (!stored || stored.state === DELETED || stored.wonTie) return null;
-  if (stored.record.updatedAt !== baseUpdatedAt) return null;
-  const { data: record } = quickSchemaOf(kind).safeParse({ ...stored.record, ...fields });
-  if (record?.projectId !== stored.projectId) return null;
-  const omitsCompletedAt = fields.completedAt === undefined;
-  return { key, kind, record, deleted: false, bare: false, omitsCompletedAt, baseUpdatedAt };
+function readRecord({ kind, record }, { deleted, partial }) {
+  const whole = checkInput(partial ? someTaskFields : quickSchemaOf(kind), record, 'record');
+  if (!whole.problem || !deleted) return whole;
+  return { ...checkInput(MARKER_SCHEMAS[kind], record, 'record'), bare: true };
 }
 
 /**
  * Checks one edit by itself, so that a bad one does not hold up its batch. Returns the edit, or
- * `{ problem }`. A deletion may be a bare marker: an id and a stamp. A partial edit has `fields`.
+ * `{ problem }`. A deletion may be a bare marker: an id and a stamp.
  */
-export function readEdit(given) {
+export function readEdit(given, actorId, result) {
   const { kind } = given;
   if (!KINDS.includes(kind)) return { problem: say('unknown_kind') };
   const outer = checkInput(envelope, given, 'edit');
   if (outer.problem) return { problem: outer.problem.named };
-  if (outer.value.partial) return readPartial(given, outer.value);
-  const { baseUpdatedAt, baseCursor } = outer.value;
-  const deleted = outer.value.deleted ?? false;
-
+  const { deleted, partial, baseUpdatedAt, baseCursor } = outer.value;
+  if (partial && (kind !== 'task' || deleted)) return { problem: say('not_partial') };
   if (!deleted && lacksHeadline(given)) return { problem: say('no_event') };
 
-  const whole = checkInput(quickSchemaOf(kind), given.record, 'record');
-  const bare = Boolean(whole.problem) && deleted;
-  const { value: record, problem } = bare
-    ? checkInput(MARKER_SCHEMAS[kind], given.record, 'record')
-    : whole;
+  const { value: record, problem, bare = false } = readRecord(given, outer.value);
   if (problem) return { problem: problem.named };
-  // An imported task says null, because nobody knows when it was finished.
-  const omitsCompletedAt = given.record.completedAt === undefined;
-  return { kind, record, deleted, bare, omitsCompletedAt, baseUpdatedAt, baseCursor };
+  return {
+    key: recordKey(kind, record.id, actorId),
+    kind,
+    record,
+    deleted: deleted ?? false,
+    partial,
+    bare,
+    // An imported task says null, because nobody knows when it was finished.
+    omitsCompletedAt: given.record.completedAt === undefined,
+    baseUpdatedAt,
+    baseCursor,
+    result,
+  };
+}
+
+/** A partial edit's whole record, or null unless `stored` is certainly the version it was made on. */
+export function completeRecord({ record: fields, baseUpdatedAt }, stored) {
+  // Only the given fields have been checked, so the others must have passed today's schema.
+  if (!stored?.isChecked || stored.state === DELETED) return null;
+  // After a tie, a base with that stamp could be either version.
+  if (stored.wonTie || stored.record.updatedAt !== baseUpdatedAt) return null;
+  const record = { ...stored.record, ...fields };
+  return record.projectId === stored.projectId ? record : null;
 }

@@ -1,4 +1,6 @@
-import { DELETED, LIVE, readBody, WITH_PROJECT } from './storedBody.js';
+import { builtOnce } from '../db/builtOnce.js';
+import { isListed } from '../db/isListed.js';
+import { DELETED, LIVE, readBody, recordIn, WITH_PROJECT } from './storedBody.js';
 
 // Projects and tasks are shared between people, so their ids are global. The other kinds belong to
 // one person, and two people can use the same id (an event's, an achievement's code).
@@ -15,23 +17,41 @@ export const projectIdOf = (kind, record) =>
 
 // Each column that is read has a price, so those that repeat the body are left out.
 function fromRow({ key, ownerId, body, editorId, deviceId, wonTie, seq }) {
-  const { kind, record, state } = readBody(body);
+  const { kind, record, state, isChecked } = readBody(body);
   const projectId = projectIdOf(kind, record);
-  return { key, kind, record, ownerId, projectId, state, editorId, deviceId, wonTie, seq };
+  return {
+    key,
+    kind,
+    record,
+    ownerId,
+    projectId,
+    state,
+    isChecked,
+    editorId,
+    deviceId,
+    wonTie,
+    seq,
+  };
 }
 
 /** A stored record as its author left it, whatever became of its project. */
 export const versionOf = ({ record, state }) => ({ record, deleted: state === DELETED });
 
+const storedRows = (db) => db.selectFrom('record').select(STORED_COLUMNS);
+const rowsByKey = builtOnce((db, keys) => storedRows(db).where(isListed(db, 'key', keys)));
+
 /** Stored records, deleted ones too, that match `narrow(query)`. */
 export const selectStored = async (db, narrow) =>
-  (await narrow(db.selectFrom('record').select(STORED_COLUMNS)).execute()).map(fromRow);
+  (await narrow(storedRows(db)).execute()).map(fromRow);
+
+export const findStored = async (db, keys) =>
+  (await rowsByKey(db, JSON.stringify(keys))).map(fromRow);
 
 async function selectLive(db, narrow) {
   const rows = await narrow(
     db.selectFrom('record').select('body').where('state', '=', LIVE)
   ).execute();
-  return rows.map(({ body }) => readBody(body).record);
+  return rows.map(({ body }) => recordIn(body));
 }
 
 /** One live record, or undefined. `ownerId` is needed for every kind but project and task. */

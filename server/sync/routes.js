@@ -4,8 +4,10 @@ import { KINDS } from '../../core/records/kinds.js';
 import { MAX_EDITS, MAX_WAIT_SECONDS } from '../../core/sync/protocol.js';
 import { requireStillSignedIn } from '../auth/sessions.js';
 import { perUser } from '../http/perUser.js';
+import { Refusal } from '../Refusal.js';
 import { cursorSchema } from './cursor.js';
-import { CHANGES_PER_PAGE, pageAsJson, pageAsLines, readPage } from './pull.js';
+import { say } from './messages.js';
+import { CHANGES_PER_PAGE, pageAsJson, pageAsLines, readPage, wasRestoredSince } from './pull.js';
 import { pushEdits } from './push.js';
 
 const BODY_LIMIT = 8_000_000;
@@ -24,6 +26,8 @@ const unchecked = (description) => z.unknown().optional().describe(description);
 const pushBody = z.object({
   deviceId: name.describe('Edits from one device never count as conflicting'),
   senderId,
+  cursor: cursorSchema.optional().describe('Gets 412 if a backup was restored since this cursor'),
+  omitIds: z.boolean().optional().describe('Leaves `id` out of the results, which are in order'),
   edits: z
     .array(
       z.object({
@@ -39,7 +43,7 @@ const pushBody = z.object({
 });
 
 const result = z.object({
-  id: z.string().nullable(),
+  id: z.string().nullish(),
   status: z.int(),
   code: z.string().optional(),
   message: z.string().optional(),
@@ -107,7 +111,12 @@ export default async function syncRoutes(app) {
       },
     },
     async (request, reply) => {
-      const results = await pushEdits(app, request.user.id, request.body);
+      const { user, body } = request;
+      // Edits to what the backup lacks would be refused, until their device has offered it again.
+      if (body.cursor && (await wasRestoredSince(app.db, user.id, body.cursor))) {
+        throw new Refusal(412, 'restored', say('restored'));
+      }
+      const results = await pushEdits(app, user.id, body);
       // As text, the answer skips a second check of records that have just passed one.
       reply.type(JSON_TYPE);
       return JSON.stringify({ results });

@@ -1,14 +1,14 @@
 // A record's `body` is the whole change as a device receives it. It is made once, when the record
 // is written, so that a pull sends it and a device stores it without building it again.
 import { crc32 } from 'node:zlib';
-import { seal } from '../../core/records/seal.js';
+import { isIntact, seal } from '../../core/records/seal.js';
 
 export const LIVE = 'live';
 export const DELETED = 'deleted';
 /** A task whose project is deleted. It comes back if the project does. */
 export const WITH_PROJECT = 'withProject';
 
-/** `isChecked` says that the record has just passed its schema. */
+/** `isChecked` says that the record has passed today's schema. */
 export function writeBody({ kind, record, state, isChecked }) {
   const change = { kind, record };
   if (state !== LIVE) change.deleted = true;
@@ -16,8 +16,11 @@ export function writeBody({ kind, record, state, isChecked }) {
   return isChecked ? seal(change, crc32) : JSON.stringify(change);
 }
 
+export const recordIn = (body) => JSON.parse(body).record;
+
 export function readBody(body) {
-  const { kind, record, deleted, withProject } = JSON.parse(body);
-  if (!deleted) return { kind, record, state: LIVE };
-  return { kind, record, state: withProject ? WITH_PROJECT : DELETED };
+  const { checksum, kind, record, deleted, withProject } = JSON.parse(body);
+  const ifDeleted = withProject ? WITH_PROJECT : DELETED;
+  const state = deleted ? ifDeleted : LIVE;
+  return { kind, record, state, isChecked: isIntact(body, checksum, crc32) };
 }

@@ -174,3 +174,35 @@ test('a new epoch sends everything again', async () => {
   const page = await pull(account, cursor);
   assert.deepEqual([page.reset, page.changes.length], [true, 2]);
 });
+
+test('a push that names a cursor from before a restore stores nothing', async () => {
+  const { account, task, cursor } = await withTask();
+  const send = (title) =>
+    account.post('/sync', { cursor, omitIds: true, edits: [editOf('task', task, { title })] });
+  assert.deepEqual((await send('Before')).body, { results: [{ status: 200 }] });
+  await renewEpoch(server.db);
+  const { status, body } = await send('After');
+  assert.deepEqual([status, body.code], [412, 'restored']);
+  assert.equal((await findRecord(server.db, 'task', task.id)).title, 'Before');
+});
+
+test('one push can edit, move and delete more tasks than fit in a statement', async () => {
+  const account = await signUp(server);
+  const projects = [aProject(), aProject(), aProject()];
+  const tasks = Array.from({ length: 900 }, () => aTask(projects[0]));
+  const added = (kind) => (record) => ({ kind, record });
+  await push(account, [...projects.map(added('project')), ...tasks.map(added('task'))]);
+  const edits = tasks.map((task, index) => {
+    const changes = { title: `Piece ${index}`, projectId: projects[index % 3].id };
+    return editOf('task', task, changes, { deleted: index % 7 === 0 });
+  });
+  await push(account, edits);
+
+  for (const { id } of projects) {
+    const kept = edits.filter(({ record, deleted }) => record.projectId === id && !deleted);
+    assert.deepEqual(
+      (await listTasks(server.db, [id])).map(({ title }) => title).sort(),
+      kept.map(({ record }) => record.title).sort()
+    );
+  }
+});

@@ -192,7 +192,7 @@ test('an edit travels as its changed fields, and whole when the task has moved o
   };
   b.edit('task', task.id, { cost: '10' });
   await syncAll(b, a);
-  assert.deepEqual(Object.keys(sent.pop()), ['id', 'cost', 'completedAt', 'updatedAt']);
+  assert.deepEqual(Object.keys(sent.pop()), ['id', 'updatedAt', 'cost']);
   assert.deepEqual(a.stash.get('task', task.id), b.stash.get('task', task.id));
 
   a.edit('task', task.id, { title: 'Long wig' });

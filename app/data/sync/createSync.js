@@ -1,3 +1,4 @@
+import { createClock } from './clock.js';
 import { createJob } from './job.js';
 import { mergeCopies } from './mergeCopies.js';
 import { createPuller } from './puller.js';
@@ -8,6 +9,7 @@ import { uploadAll, waitingUploads } from './uploader.js';
 const WAIT_SECONDS = 25;
 
 const nothing = () => {};
+const headStart = () => new Promise((resolve) => setTimeout(resolve, 50));
 
 /**
  * Keeps the account that the stash has open in step with the server. `syncNow` does one round;
@@ -20,6 +22,7 @@ export function createSync({
   newId,
   onNotice = nothing,
   onStatus = nothing,
+  uptime = () => performance.now(),
 }) {
   const shelf = stash.shelf();
   const ownerId = stash.ownerId();
@@ -30,12 +33,19 @@ export function createSync({
     id: newId(),
     renew: () => (sender.id = newId()),
   };
-  const puller = createPuller({ shelf, ownerId, http, sender, onNotice });
+  const clock = createClock(shelf, uptime);
+  const puller = createPuller({ shelf, ownerId, http, sender, clock, onNotice });
   const lifetime = new AbortController();
-  const context = { shelf, http, imageFiles, sender, signal: lifetime.signal };
+  const context = {
+    shelf,
+    http,
+    imageFiles,
+    sender,
+    cursor: puller.cursor,
+    signal: lifetime.signal,
+  };
   let listening = new AbortController();
   let isLive = false;
-  // Edits wait for a pull after any break, since it sets the clock and tells of a restore.
   let inTouch = false;
   let mostWaiting = 0;
   let hasMerged = false;
@@ -72,8 +82,12 @@ export function createSync({
     inTouch = true;
   });
 
+  const isReadyToSend = () => puller.isCaughtUp() && clock.isChecked();
+
   const push = job(async () => {
-    if (!inTouch && !(await catchUp.run())) throw catchUp.error;
+    // After a failure, a pull finds out more cheaply whether the server is back, or was restored.
+    const mustPull = !isReadyToSend() || (push.error && !inTouch);
+    if (mustPull && !(await catchUp.run())) throw catchUp.error;
     if (!hasMerged) mergeCopies(shelf, ownerId);
     hasMerged = true;
     await pushAll(context);
@@ -115,7 +129,12 @@ export function createSync({
     push.error = null;
     upload.error = null;
     listening.abort();
-    listen.run();
+    if (isLive && shelf.views.unsent.size > 0 && isReadyToSend()) {
+      // A signal may last for only one request, so the edits go first.
+      Promise.race([push.run(), headStart()]).then(listen.run);
+    } else {
+      listen.run();
+    }
   }
 
   function pause() {

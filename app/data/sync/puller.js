@@ -4,27 +4,19 @@ import { applyChange, applyNotice, offerEverything } from './pulled.js';
 const TIMEOUT_MS = 30_000;
 // A short first page soon says where the others start, and they can then travel together.
 const FIRST_PAGE = 100;
-// The offset includes the time an answer took to arrive, so a smaller change is noise.
-export const CLOCK_TOLERANCE_MS = 2000;
 
 // A request leaves only while the thread is free, so long work waits a moment behind it.
 const letRequestsLeave = () => new Promise((resolve) => setTimeout(resolve, 3));
 
-function correctClock(shelf, serverNow) {
-  const drift = Date.parse(serverNow) - shelf.now();
-  if (Math.abs(drift) <= CLOCK_TOLERANCE_MS) return;
-  shelf.setState({ clockOffset: (shelf.state().clockOffset ?? 0) + drift });
-}
-
 /** Reads the server's changes into a shelf. Pulls may overlap: a page is applied only once. */
-export function createPuller({ shelf, ownerId, http, sender, onNotice }) {
+export function createPuller({ shelf, ownerId, http, sender, clock, onNotice }) {
   // Each tab keeps its own place, so that each hears every notice.
   let { cursor } = shelf.state();
   let caughtUp = false;
 
   function apply(page, { pagesAtOnce }) {
     // A page that waited behind others tells a stale time.
-    if (pagesAtOnce === 1) correctClock(shelf, page.now);
+    if (pagesAtOnce === 1) clock.correct(page.now);
     if (page.reset) offerEverything(shelf, ownerId);
     for (const change of page.changes) applyChange(shelf, change);
     for (const notice of page.notices) applyNotice(shelf, notice);
@@ -83,5 +75,5 @@ export function createPuller({ shelf, ownerId, http, sender, onNotice }) {
     }
   }
 
-  return { pull, isCaughtUp: () => caughtUp };
+  return { pull, isCaughtUp: () => caughtUp, cursor: () => cursor };
 }

@@ -5,26 +5,34 @@ import { versionOf } from '../stash/edits.js';
 import { keyOf } from '../stash/format.js';
 import { setAside } from '../stash/notes.js';
 import { isRefusal, readResults, readVersion, refusesItem } from './answers.js';
+import { CLOCK_TOLERANCE_MS } from './clock.js';
 import { encodeBody } from './encodeBody.js';
 import { laterOf } from './pulled.js';
-import { CLOCK_TOLERANCE_MS } from './puller.js';
 
 const TIMEOUT_MS = 60_000;
 const QUICK_ANSWER_MS = 100;
 
 // An edit made while the clock ran fast would beat everything until that time came. It never goes
 // back behind a version that was sent before, which may yet arrive.
-function withTrueStamp({ record, unsent }, now) {
-  if (Date.parse(record.updatedAt) <= now.getTime() + CLOCK_TOLERANCE_MS) return record;
+function withTrueStamp(shelf, entry, now) {
+  const { kind, record, unsent } = entry;
+  const stamp = Date.parse(record.updatedAt);
+  if (stamp <= now.getTime() + CLOCK_TOLERANCE_MS) return entry;
   const updatedAt = stampAfter(unsent.sentUpdatedAt ?? unsent.baseUpdatedAt, now);
-  return Date.parse(updatedAt) < Date.parse(record.updatedAt) ? { ...record, updatedAt } : record;
+  if (Date.parse(updatedAt) >= stamp) return entry;
+  const corrected = { ...entry, record: { ...record, updatedAt } };
+  shelf.set(keyOf(kind, record.id), corrected);
+  return corrected;
 }
 
-function markSent(shelf, entry, now) {
-  const record = withTrueStamp(entry, now);
-  const sent = { ...entry, record, unsent: { ...entry.unsent, sentUpdatedAt: record.updatedAt } };
-  shelf.set(keyOf(entry.kind, record.id), sent);
-  return sent;
+/** Notes on each record that is still queued which version of it was sent. */
+function markSent(shelf, entries) {
+  for (const { kind, record } of entries) {
+    const key = keyOf(kind, record.id);
+    const held = shelf.get(key);
+    if (!held?.unsent || held.unsent.sentUpdatedAt === record.updatedAt) continue;
+    shelf.set(key, { ...held, unsent: { ...held.unsent, sentUpdatedAt: record.updatedAt } });
+  }
 }
 
 // One that was sent before goes whole, since the server may no longer hold its base.
@@ -66,7 +74,7 @@ function settle(shelf, sent, result) {
   const known = held.unsent.onServer;
   const onServer = shown ? laterOf(shown, known ?? shown) : known;
 
-  if (held === sent || sameVersion(held, sent)) {
+  if (held.record === sent.record || sameVersion(held, sent)) {
     if (!accepted) reportLoss(shelf, sent, onServer, result);
     shelf.set(key, onServer ? { kind, ...onServer } : undefined);
   } else {
@@ -79,25 +87,37 @@ function settle(shelf, sent, result) {
 }
 
 /** Sends a shelf's unsent edits until none is left. */
-export async function pushAll({ shelf, http, sender, signal }) {
-  async function send(edits) {
+export async function pushAll({ shelf, http, sender, cursor, signal }) {
+  async function send(entries, edits) {
     const { deviceId, id: senderId } = sender;
-    const { body, headers } = encodeBody({ deviceId, senderId, edits }, http);
-    const answer = http.post('/sync', body, { headers, signal, timeout: TIMEOUT_MS });
-    // The marks are stored while the request travels, unless a quick answer clears them first.
-    setTimeout(shelf.flush, QUICK_ANSWER_MS);
-    return readResults(await answer);
+    const push = { deviceId, senderId, cursor: cursor(), omitIds: true, edits };
+    const { body, headers } = encodeBody(push, http);
+    function storeMarks() {
+      if (signal.aborted) return;
+      markSent(shelf, entries);
+      shelf.flush();
+    }
+    // The marks are made while the request travels, and a quick answer leaves few to make.
+    const timer = setTimeout(storeMarks, QUICK_ANSWER_MS);
+    try {
+      return readResults(await http.post('/sync', body, { headers, signal, timeout: TIMEOUT_MS }));
+    } catch (error) {
+      storeMarks();
+      throw error;
+    } finally {
+      clearTimeout(timer);
+    }
   }
 
   let size = MAX_EDITS;
   while (shelf.views.unsent.size > 0 && !signal.aborted) {
     const now = shelf.now();
     const queued = inSendingOrder(shelf.views.unsent.values()).slice(0, size);
-    const entries = queued.map((entry) => markSent(shelf, entry, now));
-    const edits = entries.map((entry, index) => toEdit(entry, canGoInPart(queued[index])));
+    const entries = queued.map((entry) => withTrueStamp(shelf, entry, now));
+    const edits = entries.map((entry) => toEdit(entry, canGoInPart(entry)));
     let results;
     try {
-      results = await send(edits);
+      results = await send(entries, edits);
     } catch (error) {
       sender.renew();
       if (!isRefusal(error) || ![400, 413].includes(error.status)) throw error;
@@ -116,6 +136,7 @@ export async function pushAll({ shelf, http, sender, signal }) {
       if (status === 200 || refusesItem(status)) settle(shelf, entry, results[index]);
       else allAnswered = false;
     });
+    markSent(shelf, entries);
     shelf.commit();
     if (!allAnswered) throw new Error('The server left some edits unanswered.');
     size = Math.min(size * 2, MAX_EDITS);

@@ -73,6 +73,7 @@ export async function createTestDevice(server, account, options = {}) {
         newId,
         onNotice,
         onStatus,
+        uptime: () => server.clock.now().getTime(),
       });
     },
     async restart() {

@@ -27,6 +27,12 @@ function createChance(seed) {
   };
 }
 
+// The device sends what it has without pulling first, and is paused before it starts to listen.
+function openBriefly({ engine }) {
+  engine.start();
+  engine.pause();
+}
+
 const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
 
 function assertConverged(device, changes) {
@@ -96,7 +102,8 @@ export async function simulate(server, seed) {
   const events = [
     [50, network.step],
     [24, (device) => edits.push(makeEdit(device, chance))],
-    [16, (device) => void device.syncNow()],
+    [12, (device) => void device.syncNow()],
+    [4, openBriefly],
     [4, (device) => (device.link = chance.of(0.35) ? network.down : network.link)],
     [2, (device) => (device.clockError = chance.pick(CLOCK_ERRORS))],
     [2, (device) => device.restart()],
