@@ -2,7 +2,15 @@ import { limitsFor } from '../../core/plans.js';
 import { MAX_RECORDS } from '../../core/sync/protocol.js';
 import { builtOnce } from '../db/builtOnce.js';
 import { isListed } from '../db/isListed.js';
-import { countRecords, findStored, LIVE, lockOwners, recordKey, selectStored } from './records.js';
+import {
+  countRecords,
+  findStored,
+  findVersions,
+  LIVE,
+  lockOwners,
+  recordKey,
+  selectStored,
+} from './records.js';
 
 const selectSharers = builtOnce((trx, userId) =>
   trx.selectFrom('projectMember').select('ownerId').where('userId', '=', userId)
@@ -53,14 +61,19 @@ export async function openBatch(trx, { actorId, deviceId, senderId, now, log }, 
     return found;
   }
   const load = async (narrow) => holdNew(await selectStored(trx, narrow));
-  async function loadKeys(keys) {
+  async function loadKeys(keys, find = findStored) {
     const missing = [...new Set(keys)].filter((key) => !stored.has(key));
-    return missing.length > 0 ? holdNew(await findStored(trx, missing)) : [];
+    return missing.length > 0 ? holdNew(await find(trx, missing)) : [];
   }
   const loadKind = (ownerIds, kind) =>
     load((query) => query.where('ownerId', 'in', ownerIds).where('kind', '=', kind));
 
-  const edited = await loadKeys(edits.map(({ key }) => key));
+  // Who wrote a task matters only when an edit can replace it unseen, which a partial one cannot.
+  const find = edits.every(({ partial }) => partial) ? findVersions : findStored;
+  const edited = await loadKeys(
+    edits.map(({ key }) => key),
+    find
+  );
   const addsRecords = edits.some(({ key }) => !stored.has(key));
   const room = addsRecords ? await roomFor(trx, locks, edits.length) : new Map();
   const tasks = [...edits, ...edited].filter(({ kind }) => kind === 'task');

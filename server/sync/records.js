@@ -10,14 +10,16 @@ export const recordKey = (kind, id, ownerId) =>
 
 export { DELETED, LIVE, WITH_PROJECT };
 
-const STORED_COLUMNS = ['key', 'ownerId', 'body', 'editorId', 'deviceId', 'wonTie', 'seq'];
+// Each column that is read has a price, so those that repeat the body are left out.
+const VERSION_COLUMNS = ['ownerId', 'body', 'wonTie'];
+const STORED_COLUMNS = [...VERSION_COLUMNS, 'editorId', 'deviceId', 'seq'];
 
 export const projectIdOf = (kind, record) =>
   isShared(kind) ? (record.projectId ?? record.id) : null;
 
-// Each column that is read has a price, so those that repeat the body are left out.
-function fromRow({ key, ownerId, body, editorId, deviceId, wonTie, seq }) {
+function fromRow({ ownerId, body, editorId, deviceId, wonTie, seq }) {
   const { kind, record, state, isChecked } = readBody(body);
+  const key = recordKey(kind, record.id, ownerId);
   const projectId = projectIdOf(kind, record);
   return {
     key,
@@ -37,15 +39,24 @@ function fromRow({ key, ownerId, body, editorId, deviceId, wonTie, seq }) {
 /** A stored record as its author left it, whatever became of its project. */
 export const versionOf = ({ record, state }) => ({ record, deleted: state === DELETED });
 
-const storedRows = (db) => db.selectFrom('record').select(STORED_COLUMNS);
-const rowsByKey = builtOnce((db, keys) => storedRows(db).where(isListed(db, 'key', keys)));
-
 /** Stored records, deleted ones too, that match `narrow(query)`. */
 export const selectStored = async (db, narrow) =>
-  (await narrow(storedRows(db)).execute()).map(fromRow);
+  (await narrow(db.selectFrom('record').select(STORED_COLUMNS)).execute()).map(fromRow);
 
-export const findStored = async (db, keys) =>
-  (await rowsByKey(db, JSON.stringify(keys))).map(fromRow);
+function finderOf(columns) {
+  const select = builtOnce((db, keys) =>
+    db
+      .selectFrom('record')
+      .select(columns)
+      .where(isListed(db, 'key', keys))
+  );
+  return async (db, keys) => (await select(db, JSON.stringify(keys))).map(fromRow);
+}
+
+/** The stored records, deleted ones too, that have these keys. */
+export const findStored = finderOf(STORED_COLUMNS);
+/** The same, without who wrote each and its number. */
+export const findVersions = finderOf(VERSION_COLUMNS);
 
 async function selectLive(db, narrow) {
   const rows = await narrow(

@@ -6,11 +6,11 @@ import { writeBody } from './storedBody.js';
 const insert = rowWriter((trx, rows) => trx.insertInto('record').values(rows));
 
 function buildUpdate(trx, rows, shared) {
-  const values = rows.map(({ key, body, seq }) => sql`(${key}, ${body}, cast(${seq} as bigint))`);
+  const values = rows.map(({ key, body, seq }) => sql`(${key}, ${body}, ${seq})`);
   return trx
     .with('given(key, body, seq)', () => sql`(values ${sql.join(values)})`)
     .updateTable('record')
-    .set({ body: sql.ref('given.body'), seq: sql.ref('given.seq'), ...shared })
+    .set({ body: sql.ref('given.body'), seq: sql`cast(given.seq as bigint)`, ...shared })
     .from('given')
     .whereRef('record.key', '=', 'given.key');
 }
