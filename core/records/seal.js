@@ -8,6 +8,7 @@ export const FORMAT_VERSION = 1;
 /** Changes with the record schemas, so that older records meet the new ones. A test gives it. */
 export const RECORD_SCHEMAS_EDITION = -1564584351;
 
+const OPENING = '{"checksum":';
 const SEALS = /^\{"checksum":-?\d+,"v":\d+,/gm;
 
 const checksumOf = (fields, crc = crc32.str) => crc(fields, RECORD_SCHEMAS_EDITION >>> 0) | 0;
@@ -15,11 +16,13 @@ const checksumOf = (fields, crc = crc32.str) => crc(fields, RECORD_SCHEMAS_EDITI
 /** `crc` is for a platform that has a faster CRC-32 of its own. */
 export function seal(value, crc) {
   const fields = JSON.stringify({ v: FORMAT_VERSION, ...value }).slice(1);
-  return `{"checksum":${checksumOf(fields, crc)},${fields}`;
+  return `${OPENING}${checksumOf(fields, crc)},${fields}`;
 }
 
-export const isIntact = (text, checksum, crc) =>
-  checksum === checksumOf(text.slice(text.indexOf(',') + 1), crc);
+export function isIntact(text, crc) {
+  const comma = text.indexOf(',');
+  return Number(text.slice(OPENING.length, comma)) === checksumOf(text.slice(comma + 1), crc);
+}
 
 /** Sealed texts, one on each line, as plain JSON. */
 export const withoutSeals = (lines) => lines.replace(SEALS, '{');

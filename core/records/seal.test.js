@@ -14,7 +14,7 @@ test('the server and a device seal any text alike', () => {
   const property = fc.property(value, (one) => {
     const text = seal(one, crc32);
     assert.equal(text, seal(one));
-    assert.ok(isIntact(text, JSON.parse(text).checksum));
+    assert.ok(isIntact(text));
   });
   fc.assert(property, { seed: 1, numRuns: 200 });
 });

@@ -1,6 +1,7 @@
-import { withoutSeals } from '../../core/records/seal.js';
+import { RECORD_SCHEMAS_EDITION, withoutSeals } from '../../core/records/seal.js';
 import { builtOnce } from '../db/builtOnce.js';
 import { readCursor, writeCursor } from './cursor.js';
+import { withoutFalseSeal } from './storedBody.js';
 
 export const CHANGES_PER_PAGE = 1000;
 const NOTICES_PER_PAGE = 200;
@@ -135,5 +136,7 @@ export const pageAsJson = (page, now) =>
   `{"changes":[${withoutSeals(page.changes.join(',\n'))}],${fieldsAfterChanges(page, now)}`;
 
 /** The rest of the page comes last, so an answer that is cut short has no cursor. */
-export const pageAsLines = (page, now) =>
-  [...page.changes, `{${fieldsAfterChanges(page, now)}`].join('\n');
+export function pageAsLines(page, now) {
+  const rest = fieldsAfterChanges({ ...page, edition: RECORD_SCHEMAS_EDITION }, now);
+  return [...page.changes.map(withoutFalseSeal), `{${rest}`].join('\n');
+}

@@ -72,8 +72,8 @@ export function decode(key, text) {
   try {
     const stored = JSON.parse(text);
     if (stored.v !== FORMAT_VERSION) return undefined;
-    const { checksum, kind, record, deleted = false, unsent } = stored;
-    const isTrusted = kind === kindOfKey(key) && isIntact(text, checksum);
+    const { kind, record, deleted = false, unsent } = stored;
+    const isTrusted = kind === kindOfKey(key) && isIntact(text);
     if (!isTrusted) return schemaOf(kindOfKey(key)).parse(stored);
     return unsent ? { kind, record, deleted, unsent } : { kind, record, deleted };
   } catch {

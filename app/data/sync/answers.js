@@ -8,6 +8,7 @@ const pageSchema = z.object({
   more: z.boolean(),
   reset: z.boolean(),
   now: z.iso.datetime(),
+  edition: z.int(),
 });
 
 const resultSchema = z.object({

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { sql } from 'kysely';
 import { isIntact } from '../../../core/records/seal.js';
 import { MAX_EDITS } from '../../../core/sync/protocol.js';
 import { aProject, aTask, editOf, push } from '../../../server/testing/records.js';
@@ -68,7 +69,7 @@ test('what the server sealed is stored intact, and reads the same after a restar
   await syncAll(device);
   const pulled = device.stash.list('task');
   for (const text of device.storage.shelf(account.id).values()) {
-    assert.ok(isIntact(text, JSON.parse(text).checksum), text);
+    assert.ok(isIntact(text), text);
   }
   await device.restart();
   assert.deepEqual(device.stash.list('task'), pulled);
@@ -95,14 +96,32 @@ test('a record that another tab finds damaged comes back to the tab that sent it
   assert.equal(tab.stash.get('task', id).title, 'Sent from here');
 });
 
-test('a change that no longer matches its seal must pass its schema', async () => {
-  const { device } = await newDeviceFor(2);
-  device.link = async (send) =>
-    (await send()).replace('"cost":"0"', '"cost":"free"').replace('"cost":"0",', '');
+async function assertChecksCosts(device) {
   await syncAll(device);
-  await device.restart();
   assert.deepEqual(
     [device.stash.list('task').map(({ cost }) => cost), device.stash.notes()[0].reason],
     [['0'], 'damaged']
   );
+}
+
+test('a change that no longer matches its seal must pass its schema', async () => {
+  const { device, tasks } = await newDeviceFor(2);
+  for (const [index, cost] of ['"cost":"free",', ''].entries()) {
+    await server.db
+      .updateTable('record')
+      .set({ body: sql`replace(body, '"cost":"0",', ${cost})` })
+      .where('id', '=', tasks[index].id)
+      .execute();
+  }
+  await assertChecksCosts(device);
+});
+
+test('so must every change from a server that has other schemas', async () => {
+  const { device } = await newDeviceFor(2);
+  device.link = async (send) =>
+    (await send())
+      .replace(/"edition":-?\d+/, '"edition":1')
+      .replace('"cost":"0"', '"cost":"free"')
+      .replace('"cost":"0",', '');
+  await assertChecksCosts(device);
 });

@@ -1,5 +1,5 @@
 import { KINDS } from '../../../core/records/kinds.js';
-import { FORMAT_VERSION, isIntact } from '../../../core/records/seal.js';
+import { FORMAT_VERSION, RECORD_SCHEMAS_EDITION } from '../../../core/records/seal.js';
 import { beats, sameVersion } from '../../../core/sync/versions.js';
 import { keyOf } from '../stash/format.js';
 import { queueUploads } from '../stash/images.js';
@@ -31,15 +31,15 @@ function letGo(shelf, kind, id) {
   if (held) shelf.set(keyOf(kind, id), undefined);
 }
 
-export function applyChange(shelf, text) {
+export function applyChange(shelf, text, edition) {
   const change = JSON.parse(text);
   const { kind, record } = change;
   if (!KINDS.includes(kind)) return;
   if (change.gone) return letGo(shelf, kind, record.id);
   // A task that went with its project is kept whole: it is hidden for as long as the project is.
   const deleted = Boolean(change.deleted) && !change.withProject;
-  // The server seals a change as the stash would, so its text can be stored as it came.
-  if (change.v === FORMAT_VERSION && isIntact(text, change.checksum)) {
+  // A server with these same schemas has checked and sealed it, so its text is stored as it came.
+  if (edition === RECORD_SCHEMAS_EDITION && change.v === FORMAT_VERSION) {
     return takeVersion(shelf, kind, { record, deleted }, change.withProject ? undefined : text);
   }
   const pulled = readVersion(kind, { record, deleted });

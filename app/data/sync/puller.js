@@ -18,7 +18,7 @@ export function createPuller({ shelf, ownerId, http, sender, clock, onNotice }) 
     // A page that waited behind others tells a stale time.
     if (pagesAtOnce === 1) clock.correct(page.now);
     if (page.reset) offerEverything(shelf, ownerId);
-    for (const change of page.changes) applyChange(shelf, change);
+    for (const change of page.changes) applyChange(shelf, change, page.edition);
     for (const notice of page.notices) applyNotice(shelf, notice);
     if (page.cursor !== cursor) shelf.setState({ cursor: page.cursor, deviceId: sender.deviceId });
     cursor = page.cursor;
