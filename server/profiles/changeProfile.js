@@ -1,12 +1,11 @@
 import { usernameTakenMessage } from '../../core/profiles/schemas.js';
+import { isDuplicate } from '../db/isDuplicate.js';
 import { findUser, readUser } from '../me/users.js';
 import { Refusal } from '../Refusal.js';
 import { sendNotice } from '../sync/notices.js';
 import { refuseOffensive } from '../wordFilter.js';
 import { say } from './messages.js';
 import { findProjects } from './queries.js';
-
-const NOT_UNIQUE = ['SQLITE_CONSTRAINT_UNIQUE', '23505'];
 
 /** Also tells the user's other devices, so that none goes on showing an old code. */
 async function updateUser(trx, userId, columns) {
@@ -44,7 +43,7 @@ export async function changeProfile(app, userId, changes) {
     });
   } catch (error) {
     // The index decides, so that of two people who race for a name exactly one gets it.
-    if (!NOT_UNIQUE.includes(error.code)) throw error;
+    if (!isDuplicate(error)) throw error;
     throw new Refusal(409, 'username_taken', usernameTakenMessage(username), {
       details: { field: 'username' },
     });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { taskSchema } from '../../core/records/schemas.js';
 import { SEND_WHOLE } from '../../core/sync/partialEdits.js';
 import { aProject, aTask, editOf, nextStamp, push } from '../testing/records.js';
 import { signUp } from '../testing/signUp.js';
@@ -53,6 +54,10 @@ test('a partial edit that is invalid, moves its task or is a stranger’s change
   assert.equal(await statusOf(account, { ...partOf(spare), kind: 'project' }), 400);
   assert.equal(await statusOf(account, { ...partOf(task), deleted: true }), 400);
   assert.deepEqual(await stored(task), before);
+});
+
+test('a task has no rule across its fields, which a partial edit would get past', () => {
+  assert.deepEqual([taskSchema.def.type, taskSchema.def.checks ?? []], ['object', []]);
 });
 
 test('a partial edit is not joined to a task that was stored under other schemas', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { inSendingOrder } from '../../core/sync/protocol.js';
+import { isDuplicate } from '../db/isDuplicate.js';
 import { Refusal } from '../Refusal.js';
 import { openBatch } from './batch.js';
 import { withChangeLog } from './changeLog.js';
@@ -55,8 +56,7 @@ async function writeBatch(app, trx, context, edits) {
 
 const idOf = ({ record }) => (typeof record?.id === 'string' ? record.id.slice(0, 64) : null);
 
-/** Stores a user's edits in one transaction, and returns a result for each, in order. */
-export async function pushEdits(app, actorId, push) {
+async function tryPush(app, actorId, push) {
   const { edits: given, deviceId = randomUUID(), senderId, omitIds } = push;
   const edits = [];
   const withHeadline = await findHeadlines(app.db, given);
@@ -77,3 +77,11 @@ export async function pushEdits(app, actorId, push) {
     );
   return results;
 }
+
+/** Stores a user's edits in one transaction, and returns a result for each, in order. */
+export const pushEdits = (app, actorId, push) =>
+  tryPush(app, actorId, push).catch((error) => {
+    // Another account took one of the new ids at the same moment. A second try sees its record.
+    if (isDuplicate(error)) return tryPush(app, actorId, push);
+    throw error;
+  });

@@ -206,3 +206,12 @@ test('one push can edit, move and delete more tasks than fit in a statement', as
     );
   }
 });
+
+test('of two accounts that create one id at once, one has it and the other is told', async () => {
+  const accounts = [await signUp(server), await signUp(server)];
+  for (let round = 0; round < 4; round++) {
+    const edits = [{ kind: 'project', record: aProject() }];
+    const results = await Promise.all(accounts.map((account) => push(account, edits)));
+    assert.deepEqual(statuses(results.flat()).sort(), [200, 403]);
+  }
+});

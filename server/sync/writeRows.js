@@ -5,18 +5,27 @@ import { writeBody } from './storedBody.js';
 
 const insert = rowWriter((trx, rows) => trx.insertInto('record').values(rows));
 
+// PostgreSQL takes whatever is in a list of values for text.
+const NUMBER_COLUMNS = ['seq', 'wonTie'];
+function givenValue(column) {
+  const value = sql.ref(`given.${column}`);
+  return [column, NUMBER_COLUMNS.includes(column) ? sql`cast(${value} as bigint)` : value];
+}
+
 function buildUpdate(trx, rows, shared) {
-  const values = rows.map(({ key, body, seq }) => sql`(${key}, ${body}, ${seq})`);
+  const columns = Object.keys(rows[0]);
+  const values = rows.map((row) => sql`(${sql.join(Object.values(row))})`);
+  const changed = columns.filter((column) => column !== 'key');
   return trx
-    .with('given(key, body, seq)', () => sql`(values ${sql.join(values)})`)
+    .with(`given(${columns.join(', ')})`, () => sql`(values ${sql.join(values)})`)
     .updateTable('record')
-    .set({ body: sql.ref('given.body'), seq: sql`cast(given.seq as bigint)`, ...shared })
+    .set({ ...Object.fromEntries(changed.map(givenValue)), ...shared })
     .from('given')
     .whereRef('record.key', '=', 'given.key');
 }
-// Leaving out a project that stays the same spares the database an index.
-const updateInPlace = rowWriter(buildUpdate);
-const updateMoved = rowWriter(buildUpdate);
+// A writer keeps the statements for one set of columns.
+const updateAlike = rowWriter(buildUpdate);
+const updateEach = rowWriter(buildUpdate);
 
 const ownColumns = ({ after, seq }) => ({ key: after.key, body: writeBody(after), seq });
 
@@ -29,38 +38,35 @@ const sharedColumns = ({ after }) => ({
   heldBy: after.heldBy ?? null,
 });
 
+const changingColumns = (row) => ({
+  projectId: row.after.projectId,
+  ...ownColumns(row),
+  ...sharedColumns(row),
+});
+
 function allColumns(row) {
-  const { kind, record, ownerId, projectId } = row.after;
-  return { kind, id: record.id, ownerId, projectId, ...ownColumns(row), ...sharedColumns(row) };
+  const { kind, record, ownerId } = row.after;
+  return { kind, id: record.id, ownerId, ...changingColumns(row) };
 }
 
-const movedTo = ({ before, after }) => before.projectId !== after.projectId && after.projectId;
-
-const isAlike = (one, other) =>
-  one.after.state === other.after.state &&
-  one.after.editorId === other.after.editorId &&
-  one.after.deviceId === other.after.deviceId &&
-  one.after.wonTie === other.after.wonTie &&
-  one.after.heldBy === other.after.heldBy &&
-  movedTo(one) === movedTo(other);
-
-function inAlikeGroups(rows) {
-  const groups = [];
-  for (const row of rows) {
-    const group = groups.find((alike) => isAlike(alike[0], row));
-    if (group) group.push(row);
-    else groups.push([row]);
-  }
-  return groups;
-}
+const staysAndShares = ({ before, after }, shared) =>
+  after.projectId === before.projectId &&
+  after.state === shared.state &&
+  after.editorId === shared.editorId &&
+  after.deviceId === shared.deviceId &&
+  after.wonTie === shared.wonTie &&
+  (after.heldBy ?? null) === shared.heldBy;
 
 export async function writeRows(trx, rows) {
-  await insert(trx, rows.filter(({ before }) => !before).map(allColumns));
-  // Passing a value to the database takes longer than storing it, so shared ones are passed once.
-  for (const group of inAlikeGroups(rows.filter(({ before }) => before))) {
-    const [own, shared] = [group.map(ownColumns), sharedColumns(group[0])];
-    const projectId = movedTo(group[0]);
-    if (projectId) await updateMoved(trx, own, { ...shared, projectId });
-    else await updateInPlace(trx, own, shared);
+  // Passing a value takes longer than storing it, so the rows that are like the last pass few.
+  const shared = sharedColumns(rows.at(-1));
+  const [added, alike, others] = [[], [], []];
+  for (const row of rows) {
+    if (!row.before) added.push(allColumns(row));
+    else if (staysAndShares(row, shared)) alike.push(ownColumns(row));
+    else others.push(changingColumns(row));
   }
+  await insert(trx, added);
+  await updateAlike(trx, alike, shared);
+  await updateEach(trx, others);
 }

@@ -1,4 +1,4 @@
-// The offset includes the time an answer took to arrive, so a smaller change is noise.
+// An answer takes time to arrive, so a smaller difference is noise.
 export const CLOCK_TOLERANCE_MS = 2000;
 
 const isNoise = (ms) => Math.abs(ms) <= CLOCK_TOLERANCE_MS;
@@ -9,12 +9,16 @@ export function createClock(shelf, uptime) {
   let checkedLead = Infinity;
 
   return {
-    correct(serverNow) {
-      const drift = Date.parse(serverNow) - shelf.now();
-      if (!isNoise(drift)) {
+    /** The server read `serverNow` at some time between `askedAt` and now. */
+    correct(serverNow, askedAt) {
+      const gap = () => Date.parse(serverNow) - shelf.now();
+      // An answer that was held up looks like a fast clock, so the wait for it does not count.
+      const waited = Math.max(0, shelf.now() - askedAt);
+      const drift = gap() > 0 ? gap() : Math.min(0, gap() + waited);
+      if (drift !== 0 && !isNoise(gap())) {
         shelf.setState({ clockOffset: (shelf.state().clockOffset ?? 0) + drift });
       }
-      checkedLead = lead();
+      if (isNoise(gap())) checkedLead = lead();
     },
     /** False once the device's clock has been set, and after a sleep that stopped `uptime`. */
     isChecked: () => isNoise(lead() - checkedLead),

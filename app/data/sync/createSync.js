@@ -88,6 +88,7 @@ export function createSync({
     // After a failure, a pull finds out more cheaply whether the server is back, or was restored.
     const mustPull = !isReadyToSend() || (push.error && !inTouch);
     if (mustPull && !(await catchUp.run())) throw catchUp.error;
+    if (lifetime.signal.aborted) return;
     if (!hasMerged) mergeCopies(shelf, ownerId);
     hasMerged = true;
     await pushAll(context);

@@ -14,9 +14,8 @@ export function createPuller({ shelf, ownerId, http, sender, clock, onNotice }) 
   let { cursor } = shelf.state();
   let caughtUp = false;
 
-  function apply(page, { pagesAtOnce }) {
-    // A page that waited behind others tells a stale time.
-    if (pagesAtOnce === 1) clock.correct(page.now);
+  function apply(page, { askedAt }) {
+    clock.correct(page.now, askedAt);
     if (page.reset) offerEverything(shelf, ownerId);
     for (const change of page.changes) applyChange(shelf, change, page.edition);
     for (const notice of page.notices) applyNotice(shelf, notice);
@@ -34,7 +33,7 @@ export function createPuller({ shelf, ownerId, http, sender, clock, onNotice }) 
     const answer = http.get('/sync', undefined, options).then(readPage);
     // A page that was asked for ahead may never be read.
     answer.catch(() => {});
-    return { ...params, pagesAtOnce, answer };
+    return { ...params, askedAt: shelf.now(), answer };
   }
 
   /** The requests for the pages after this one, reusing those that are already `travelling`. */

@@ -1,13 +1,19 @@
 import { changedFields, SEND_WHOLE } from '../../../core/sync/partialEdits.js';
 import { inSendingOrder, MAX_EDITS } from '../../../core/sync/protocol.js';
-import { earlierOf, sameContent, sameVersion, stampAfter } from '../../../core/sync/versions.js';
+import {
+  earlierOf,
+  sameContent,
+  sameVersion,
+  stampAfter,
+  stampOf,
+} from '../../../core/sync/versions.js';
 import { versionOf } from '../stash/edits.js';
 import { keyOf } from '../stash/format.js';
 import { setAside } from '../stash/notes.js';
 import { isRefusal, readResults, readVersion, refusesItem } from './answers.js';
 import { CLOCK_TOLERANCE_MS } from './clock.js';
 import { encodeBody } from './encodeBody.js';
-import { laterOf } from './pulled.js';
+import { isOffer, laterOf } from './pulled.js';
 
 const TIMEOUT_MS = 60_000;
 const QUICK_ANSWER_MS = 100;
@@ -16,7 +22,7 @@ const QUICK_ANSWER_MS = 100;
 // back behind a version that was sent before, which may yet arrive.
 function withTrueStamp(shelf, entry, now) {
   const { kind, record, unsent } = entry;
-  const stamp = Date.parse(record.updatedAt);
+  const stamp = stampOf(entry);
   if (stamp <= now.getTime() + CLOCK_TOLERANCE_MS) return entry;
   const updatedAt = stampAfter(unsent.sentUpdatedAt ?? unsent.baseUpdatedAt, now);
   if (Date.parse(updatedAt) >= stamp) return entry;
@@ -30,15 +36,15 @@ function markSent(shelf, entries) {
   for (const { kind, record } of entries) {
     const key = keyOf(kind, record.id);
     const held = shelf.get(key);
-    if (!held?.unsent || held.unsent.sentUpdatedAt === record.updatedAt) continue;
+    // Another tab may have sent a later one.
+    if (!held?.unsent || Date.parse(held.unsent.sentUpdatedAt) >= stampOf({ record })) continue;
     shelf.set(key, { ...held, unsent: { ...held.unsent, sentUpdatedAt: record.updatedAt } });
   }
 }
 
-// One that was sent before goes whole, since the server may no longer hold its base.
 function canGoInPart({ kind, record, deleted, unsent }) {
   const base = unsent.onServer;
-  if (kind !== 'task' || deleted || unsent.sentUpdatedAt || !base || base.deleted) return false;
+  if (kind !== 'task' || deleted || !base || base.deleted) return false;
   const { updatedAt, projectId } = base.record;
   return updatedAt === unsent.baseUpdatedAt && projectId === record.projectId;
 }
@@ -54,7 +60,7 @@ const toEdit = ({ kind, record, deleted, unsent }, partial) => ({
 
 function reportLoss(shelf, sent, onServer, { status, code, message }) {
   const changedNothing = onServer ? sameContent(sent, onServer) : sent.deleted;
-  if (changedNothing) return;
+  if (changedNothing || (status === 409 && isOffer(sent))) return;
   setAside(
     shelf,
     sent,
@@ -93,28 +99,33 @@ export async function pushAll({ shelf, http, sender, cursor, signal }) {
     const push = { deviceId, senderId, cursor: cursor(), omitIds: true, edits };
     const { body, headers } = encodeBody(push, http);
     function storeMarks() {
-      if (signal.aborted) return;
+      clearTimeout(timer);
       markSent(shelf, entries);
       shelf.flush();
     }
     // The marks are made while the request travels, and a quick answer leaves few to make.
     const timer = setTimeout(storeMarks, QUICK_ANSWER_MS);
+    signal.addEventListener('abort', storeMarks);
     try {
       return readResults(await http.post('/sync', body, { headers, signal, timeout: TIMEOUT_MS }));
     } catch (error) {
-      storeMarks();
+      if (!signal.aborted) storeMarks();
       throw error;
     } finally {
       clearTimeout(timer);
+      signal.removeEventListener('abort', storeMarks);
     }
   }
 
+  const wantedWhole = new Set();
   let size = MAX_EDITS;
   while (shelf.views.unsent.size > 0 && !signal.aborted) {
     const now = shelf.now();
     const queued = inSendingOrder(shelf.views.unsent.values()).slice(0, size);
     const entries = queued.map((entry) => withTrueStamp(shelf, entry, now));
-    const edits = entries.map((entry) => toEdit(entry, canGoInPart(entry)));
+    const edits = entries.map((entry) =>
+      toEdit(entry, canGoInPart(entry) && !wantedWhole.has(entry.record.id))
+    );
     let results;
     try {
       results = await send(entries, edits);
@@ -132,8 +143,8 @@ export async function pushAll({ shelf, http, sender, cursor, signal }) {
     let allAnswered = true;
     entries.forEach((entry, index) => {
       const status = results[index]?.status;
-      if (status === SEND_WHOLE && edits[index].partial) return;
-      if (status === 200 || refusesItem(status)) settle(shelf, entry, results[index]);
+      if (status === SEND_WHOLE && edits[index].partial) wantedWhole.add(entry.record.id);
+      else if (status === 200 || refusesItem(status)) settle(shelf, entry, results[index]);
       else allAnswered = false;
     });
     markSent(shelf, entries);
