@@ -59,7 +59,9 @@ const toEdit = ({ kind, record, deleted, unsent }, partial) => ({
 });
 
 function reportLoss(shelf, sent, onServer, { status, code, message }) {
-  const changedNothing = onServer ? sameContent(sent, onServer) : sent.deleted;
+  // The server may hold a version that was sent and never answered.
+  const deletesNothing = sent.deleted && !sent.unsent.sentUpdatedAt;
+  const changedNothing = onServer ? sameContent(sent, onServer) : deletesNothing;
   if (changedNothing || (status === 409 && isOffer(sent))) return;
   setAside(
     shelf,
