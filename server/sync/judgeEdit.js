@@ -130,5 +130,8 @@ export function judgeEdit(batch, given) {
   if (given.partial) return judgePartial(batch, given, stored);
   if (given.bare && !stored) return { status: 200 };
   const edit = given.bare ? withFields(given, { ...stored.record, ...given.record }) : given;
-  return accessProblem(batch, edit, stored) ?? judgeAllowed(batch, edit, stored);
+  const result = accessProblem(batch, edit, stored) ?? judgeAllowed(batch, edit, stored);
+  // An owner's device is not sent its own edits, and may have missed the answer to the last one.
+  const isOwnRefusal = result.status !== 200 && stored?.ownerId === batch.actorId;
+  return isOwnRefusal ? { ...result, ...versionOf(stored) } : result;
 }

@@ -6,7 +6,13 @@ import { grantAccess, revokeAccess } from '../../../server/sync/members.js';
 import { findRecord } from '../../../server/sync/records.js';
 import { signUp } from '../../../server/testing/signUp.js';
 import { startTestServer } from '../../../server/testing/startTestServer.js';
-import { createTestDevice, loseAnswers, syncAll, twoDevices } from '../testing/testDevice.js';
+import {
+  createTestDevice,
+  loseAnswers,
+  syncAll,
+  twoDevices,
+  until,
+} from '../testing/testDevice.js';
 import { canRestore, restoreNote } from './notSaved.js';
 
 const HOUR = 60 * 60 * 1000;
@@ -146,10 +152,8 @@ for (const first of ['deletion', 'edit']) {
 
 test('a collaborator who loses access while offline keeps what they typed', async () => {
   const { a, project, task } = await twoDevices(server);
-  const friend = await createTestDevice(server, await signUp(server));
+  const friend = await friendOn(a, project);
   const membership = { ownerId: a.account.id, projectId: project.id, userId: friend.account.id };
-  await server.db.transaction().execute((trx) => grantAccess(trx, membership));
-  await friend.syncNow();
   friend.edit('task', task.id, { title: 'Edited' });
   friend.save('task', { projectId: project.id, title: 'Added' });
   await server.db.transaction().execute((trx) => revokeAccess(trx, membership));
@@ -165,6 +169,53 @@ test('a collaborator who loses access while offline keeps what they typed', asyn
     a.stash.list('task').map(({ title }) => title),
     ['Wig']
   );
+});
+
+async function friendOn(owner, project) {
+  const friend = await createTestDevice(server, await signUp(server));
+  const ids = { ownerId: owner.account.id, projectId: project.id, userId: friend.account.id };
+  await server.db.transaction().execute((trx) => grantAccess(trx, ids));
+  await syncAll(friend);
+  return friend;
+}
+
+const answersLostAfter = (meanwhile) => (send, request) =>
+  loseAnswers(() => send().finally(() => request.body && meanwhile()), request);
+
+test('a refused deletion is reported, though its task was never known to be stored', async () => {
+  const { a, project } = await twoDevices(server);
+  const friend = await friendOn(a, project);
+  const task = friend.save('task', { projectId: project.id, title: 'Staff' });
+  friend.link = loseAnswers;
+  await friend.syncNow();
+  friend.mend();
+  friend.save('task', task, true);
+  friend.engine.start();
+  await until(friend, () => friend.engine.status().phase === 'saved');
+  friend.engine.stop();
+  assert.deepEqual(notesOn(friend), [['refused', 'Staff']]);
+});
+
+test('a refusal takes a device back to what is stored, though it missed that answer', async () => {
+  const { a, project: shared } = await twoDevices(server);
+  const friend = await friendOn(a, shared);
+  const own = friend.save('project', { character: 'Fern', currency: 'USD' });
+  const task = friend.save('task', { projectId: own.id, title: 'First' });
+  await syncAll(friend);
+
+  friend.edit('task', task.id, { title: 'Second' });
+  // A pull passes over the edit while its answer is on the way.
+  friend.link = answersLostAfter(async () => {
+    const { cursor } = friend.stash.shelf().state();
+    friend.syncNow();
+    await until(friend, () => friend.stash.shelf().state().cursor !== cursor);
+    friend.mend();
+    friend.edit('task', task.id, { projectId: shared.id });
+  });
+  await friend.syncNow();
+  await syncAll(friend);
+  assert.deepEqual(friend.stash.get('task', task.id), await findRecord(server.db, 'task', task.id));
+  assert.equal(friend.stash.get('task', task.id).title, 'Second');
 });
 
 test('a refused project is restored together with its tasks', async () => {
