@@ -35,8 +35,8 @@ function readRecord({ kind, record }, { deleted, partial }) {
 }
 
 /**
- * Checks one edit by itself, so that a bad one does not hold up its batch. Returns `{ problem }`, or the
- * edit with the `result` that judging will fill in. A deletion may be a bare marker: id and stamp.
+ * Checks one edit by itself, so that a bad one does not hold up its batch. Returns `{ problem }`,
+ * or the edit with its `result`, which judging fills in. A deletion may be a bare id and stamp.
  */
 export function readEdit(given, actorId, result) {
   const { kind } = given;
