@@ -2,6 +2,7 @@ import { limitsFor } from '../../core/plans.js';
 import { MAX_RECORDS } from '../../core/sync/protocol.js';
 import { builtOnce } from '../db/builtOnce.js';
 import { isListed } from '../db/isListed.js';
+import { ownersInReach } from './members.js';
 import {
   countRecords,
   findStored,
@@ -12,9 +13,6 @@ import {
   selectStored,
 } from './records.js';
 
-const selectSharers = builtOnce((trx, userId) =>
-  trx.selectFrom('projectMember').select('ownerId').where('userId', '=', userId)
-);
 const selectPlans = builtOnce((trx, ids) =>
   trx
     .selectFrom('user')
@@ -23,8 +21,7 @@ const selectPlans = builtOnce((trx, ids) =>
 );
 
 async function lockReachableOwners(trx, actorId) {
-  const shared = await selectSharers(trx, actorId);
-  const ownerIds = [actorId, ...shared.map(({ ownerId }) => ownerId)];
+  const ownerIds = await ownersInReach(trx, actorId);
   const locks = await lockOwners(trx, ownerIds);
   return { locks, owners: await selectPlans(trx, JSON.stringify(ownerIds)) };
 }

@@ -1,6 +1,17 @@
+import { builtOnce } from '../db/builtOnce.js';
 import { withChangeLog } from './changeLog.js';
 import { DELETED, findStored, lockOwners, recordKey } from './records.js';
 import { saveStored } from './saveStored.js';
+
+const selectSharers = builtOnce((trx, userId) =>
+  trx.selectFrom('projectMember').select('ownerId').where('userId', '=', userId)
+);
+
+/** A user's id, and the owner's of each project that is shared with them. */
+export async function ownersInReach(trx, userId) {
+  const shared = await selectSharers(trx, userId);
+  return [userId, ...shared.map(({ ownerId }) => ownerId)];
+}
 
 const findProject = async (trx, id) => (await findStored(trx, [recordKey('project', id)]))[0];
 

@@ -1,16 +1,11 @@
 import { repeat } from '../repeat.js';
 import { forgetOldNotices } from './changeLog.js';
-import { revokeAll } from './members.js';
+import { ownersInReach, revokeAll } from './members.js';
 
 const SWEEP_MS = 6 * 60 * 60 * 1000;
 
 async function deleteAccount({ trx, userId }) {
-  const shared = await trx
-    .selectFrom('projectMember')
-    .select('ownerId')
-    .where('userId', '=', userId)
-    .execute();
-  await revokeAll(trx, [userId, ...shared.map(({ ownerId }) => ownerId)], (query) =>
+  await revokeAll(trx, await ownersInReach(trx, userId), (query) =>
     query.where((eb) => eb.or([eb('ownerId', '=', userId), eb('userId', '=', userId)]))
   );
   for (const table of ['record', 'syncLock']) {
